@@ -1,0 +1,88 @@
+import { type Block, isLine, type Line, type PageBlock, type Paragraph } from './blocks';
+import { groupBy } from './groupBy';
+import { endsSentence, readItemNumber, startsWithMarker } from './markers';
+import { append, isWholly, textOf } from './spans';
+
+/** In font sizes: the widest gap between the lines of a paragraph, and room for a space. */
+const LINE_GAP = 0.6;
+const WORD_SPACE = 0.6;
+
+/** Whether the next line's first word would not have fitted on this one. */
+export const isFull = (line: Line, next: Line, margin: number) =>
+  line.sideways || line.right + next.firstWordWidth + line.size * WORD_SPACE > margin;
+
+const sharesTag = (line: Line, next: Line) =>
+  line.page === next.page && line.paragraphTag !== undefined && next.paragraphTag !== undefined
+    ? line.paragraphTag === next.paragraphTag
+    : undefined;
+
+function continues(line: Line, next: Line, margin: number): boolean {
+  const tagged = sharesTag(line, next);
+  const finished = endsSentence(line.text);
+  const full = isFull(line, next, margin);
+  const apart = line.page === next.page && next.top - line.bottom > line.size * LINE_GAP;
+  if (apart && !tagged) return false;
+
+  if (startsWithMarker(next)) {
+    // A cross-reference that wraps to the start of a line is not bold, and cuts a sentence.
+    const bold = readItemNumber(next)?.bold ?? false;
+    return full && (tagged ? !(bold && finished) : tagged === undefined && !bold && !finished);
+  }
+  const midSentence = !finished && /^\p{Ll}/u.test(next.text);
+  if (tagged !== undefined) return tagged ? full || midSentence : full && midSentence;
+  if (isWholly('bold', line.spans) !== isWholly('bold', next.spans)) return full && midSentence;
+  return (
+    (full && !(finished && /^\p{Lu}/u.test(next.text))) || (midSentence && line.page !== next.page)
+  );
+}
+
+function separator(line: Line, next: Line, margin: number): string {
+  // The Ministry does not hyphenate, so a hyphen at the end of a line belongs to the word.
+  if (/\S[-/]$/.test(line.text) && !line.endsInSpace) return '';
+  const wordIsCut =
+    sharesTag(line, next) &&
+    !line.endsInSpace &&
+    !line.text.includes(' ') &&
+    line.right + line.size > margin;
+  return wordIsCut ? '' : ' ';
+}
+
+/** Joins wrapped lines, across pages too. `marginOf` gives the x at which a line had to wrap. */
+export function joinLines(blocks: readonly PageBlock[], marginOf: (line: Line) => number): Block[] {
+  const joined: Block[] = [];
+  for (const block of blocks) {
+    const open = joined.at(-1);
+    const last = open?.kind === 'paragraph' ? open.lines.at(-1) : undefined;
+    if (!isLine(block)) {
+      joined.push(block);
+    } else if (open?.kind === 'paragraph' && last && continues(last, block, marginOf(last))) {
+      extend(open, block, separator(last, block, marginOf(last)));
+    } else {
+      joined.push(extend({ kind: 'paragraph', text: '', spans: [], lines: [] }, block, ''));
+    }
+  }
+  return joined;
+}
+
+function extend(paragraph: Paragraph, line: Line, gap: string): Paragraph {
+  line.spans.forEach((span, index) => append(paragraph.spans, span, index === 0 ? gap : ''));
+  paragraph.lines.push(line);
+  paragraph.text = textOf(paragraph.spans);
+  return paragraph;
+}
+
+/** Each page's right margin: where most of its long lines end. */
+export function pageMargins(blocks: readonly PageBlock[]): (line: Line) => number {
+  const margins = new Map<number, number>();
+  for (const [page, lines] of groupBy(blocks.filter(isLine), (line) => line.page)) {
+    const ends = lines.map(({ right }) => right).sort((a, b) => b - a);
+    const farthest = ends[0] ?? 0;
+    const shared = ends.find((end, index) => end - (ends[index + 2] ?? 0) < 2);
+    margins.set(page, shared && shared > farthest * 0.9 ? shared : farthest);
+  }
+  const usual = [...margins.values()].sort((a, b) => a - b)[Math.floor(margins.size / 2)] ?? 0;
+  return ({ page }) => {
+    const margin = margins.get(page) ?? usual;
+    return margin < usual * 0.9 ? usual : margin;
+  };
+}

@@ -1,0 +1,22 @@
+import { nrAnchor } from '@prumo/domain/rules/nrAnchor';
+import { groupBy } from '../layout/groupBy';
+
+/** Gives each entry its own id. The originals repeat some numbers; a repeat ends in `_2`, `_3`… */
+export function assignAnchors<T extends { reference: string; claim: number }>(entries: T[]) {
+  const anchors = new Map<T, string>();
+  for (const [anchor, rivals] of groupBy(entries, ({ reference }) => nrAnchor(reference))) {
+    rivals
+      .sort((a, b) => b.claim - a.claim)
+      .forEach((entry, rank) => anchors.set(entry, rank === 0 ? anchor : `${anchor}_${rank + 1}`));
+  }
+  return anchors;
+}
+
+/** The reverse of `nrAnchor`: `anexo-13-a-3.1` gives "Anexo 13-A 3.1". */
+export function referenceOf(anchor: string): string {
+  return anchor
+    .replace(/^item-|_\d+$/g, '')
+    .toUpperCase()
+    .replace(/(?<![\dIVX])-|-(?![A-Z](-|$))/g, ' ')
+    .replace(/ANEXO|APÊNDICE|GLOSSÁRIO/g, (word) => word.charAt(0) + word.slice(1).toLowerCase());
+}

@@ -1,0 +1,46 @@
+import type { Division } from './headings';
+
+const ROMAN_DIGITS: Record<string, number> = { I: 1, V: 5, X: 10 };
+
+/** An annex's place in the order, or NaN where a letter names it. */
+function ordinal(name: string): number {
+  const label = name.split(' ')[1];
+  if (!label) return Infinity;
+  const digits = [...(/^[IVX]+/.exec(label)?.[0] ?? '')].map((digit) => ROMAN_DIGITS[digit] ?? 0);
+  if (digits.length === 0) return parseInt(label);
+  return digits.reduce(
+    (sum, digit, at) => sum + (digit < (digits[at + 1] ?? 0) ? -digit : digit),
+    0,
+  );
+}
+
+/** Where in the NR the reading stands. Numbers restart in each annex, so references need it. */
+export class Scope {
+  private annex = '';
+  private part = '';
+  private hasGlossary = false;
+  inGlossary = false;
+
+  get inBody() {
+    return this.annex === '' && this.part === '';
+  }
+
+  reference(number = '') {
+    return [this.annex, this.part, number].filter(Boolean).join(' ');
+  }
+
+  enter({ kind, name }: Division): { reference: string; level: 2 | 3 } {
+    this.inGlossary = kind === 'glossary';
+    if (this.inGlossary) {
+      const reference = this.hasGlossary ? this.reference(name) : name;
+      this.hasGlossary = true;
+      return { reference, level: 2 };
+    }
+    // An annex that goes back in the order, or is named by a letter, is part of the one before.
+    const follows = this.annex === '' || ordinal(name) >= (ordinal(this.annex) || 0);
+    const isLettered = Number.isNaN(ordinal(this.annex));
+    if (kind === 'annex' && (follows || isLettered)) [this.annex, this.part] = [name, ''];
+    else this.part = name;
+    return { reference: this.reference(), level: this.annex && this.part ? 3 : 2 };
+  }
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { nrId, requiredText, uuid, wholeNumber } from './fields';
+
+const MAX_ITEMS = 1000;
+
+export const checklistItemInputSchema = z.object({
+  section: requiredText(120),
+  text: requiredText(500),
+  reference: requiredText(60),
+  infractionCode: z
+    .string()
+    .regex(/^\d{6}-\d$/, 'Use o formato da NR-28, como 135174-5.')
+    .nullable(),
+  infractionGrade: wholeNumber(1, 4).nullable(),
+});
+
+export const checklistInputSchema = z.object({
+  nrId,
+  title: requiredText(120),
+  items: z
+    .array(checklistItemInputSchema)
+    .min(1, 'Inclua pelo menos um item.')
+    .max(MAX_ITEMS, `Use no máximo ${MAX_ITEMS} itens.`),
+});
+
+export const checklistItemSchema = checklistItemInputSchema.extend({
+  id: uuid,
+  checklistId: uuid,
+  order: z.int(),
+});
+
+export const checklistSchema = checklistInputSchema.extend({
+  id: uuid,
+  version: z.int(),
+  items: z.array(checklistItemSchema).min(1),
+});
+
+export type ChecklistInput = z.infer<typeof checklistInputSchema>;
+export type ChecklistItem = z.infer<typeof checklistItemSchema>;
+export type Checklist = z.infer<typeof checklistSchema>;

@@ -1,0 +1,85 @@
+import { TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
+
+// A calendar day is a YYYY-MM-DD string, so that no time zone can shift it.
+
+const BRASILIA = 'America/Sao_Paulo';
+export const DAY_MS = 86_400_000;
+
+const WEEKDAYS = [
+  'domingo',
+  'segunda-feira',
+  'terça-feira',
+  'quarta-feira',
+  'quinta-feira',
+  'sexta-feira',
+  'sábado',
+];
+const MONTHS = [
+  'janeiro',
+  'fevereiro',
+  'março',
+  'abril',
+  'maio',
+  'junho',
+  'julho',
+  'agosto',
+  'setembro',
+  'outubro',
+  'novembro',
+  'dezembro',
+];
+
+/** The same instant, read in Brasília time by `dayOf` and `timeOf`. */
+export const inBrasilia = (instant: Date): Date => new TZDate(instant, BRASILIA);
+
+/** The calendar day in the device's zone. */
+export const dayOf = (instant: Date) => lightFormat(instant, 'yyyy-MM-dd');
+
+/** HH:mm in the device's zone. */
+export const timeOf = (instant: Date) => lightFormat(instant, 'HH:mm');
+
+export const brasiliaDayOf = (instant: Date) => dayOf(inBrasilia(instant));
+
+/** The instant at which clocks in Brasília show that day and HH:mm. */
+export function brasiliaInstant(day: string, time = '00:00'): Date {
+  const [year = NaN, month = NaN, date = NaN] = day.split('-').map(Number);
+  const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
+  return new Date(new TZDate(year, month - 1, date, hours, minutes, BRASILIA).getTime());
+}
+
+export const addDays = (day: string, days: number) =>
+  new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10);
+
+export const daysBetween = (from: string, to: string) =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const monthOf = (day: string) => day.slice(0, 7);
+
+export function addMonths(month: string, months: number): string {
+  const first = new Date(`${month}-01`);
+  first.setUTCMonth(first.getUTCMonth() + months);
+  return monthOf(first.toISOString());
+}
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: string) => new Date(day).getUTCDay();
+
+export const weekdayName = (day: string) => WEEKDAYS[weekdayOf(day)] ?? '';
+
+/** Takes a month or a day. */
+export const monthName = (month: string) => MONTHS[Number(month.slice(5, 7)) - 1] ?? '';
+
+/** dd/MM/yyyy. */
+export const formatDay = (day: string) => day.split('-').reverse().join('/');
+
+/** The day that d/M/yyyy names, or null when there is no such day. */
+export function parseDay(text: string): string | null {
+  if (!/^\d{1,2}\/\d{1,2}\/\d{4}$/.test(text)) return null;
+  const day = text
+    .split('/')
+    .reverse()
+    .map((part) => part.padStart(2, '0'))
+    .join('-');
+  return !Number.isNaN(Date.parse(day)) && addDays(day, 0) === day ? day : null;
+}

@@ -1,0 +1,15 @@
+export const withoutAccents = (text: string) =>
+  text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+
+/** The form in which texts are compared: no accents, case or extra spaces. */
+export const foldText = (text: string) =>
+  withoutAccents(text).toLowerCase().replace(/\s+/g, ' ').trim();
+
+/** "1 item", "3 itens". */
+export const countOf = (count: number, one: string, many: string) =>
+  `${formatNumber(count)} ${count === 1 ? one : many}`;
+
+let numberFormat: Intl.NumberFormat | undefined;
+
+export const formatNumber = (value: number) =>
+  (numberFormat ??= new Intl.NumberFormat('pt-BR')).format(value);

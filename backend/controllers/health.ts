@@ -1,0 +1,14 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Controller } from './controller';
+
+export const healthController: Controller = async (app, { context }) => {
+  const schema = {
+    summary: '200 when the database answers, else 503',
+    response: { 200: z.object({ status: z.literal('ok') }) },
+  };
+  app.get('/health', { schema }, async () => {
+    await context.db.execute(sql`select 1`);
+    return { status: 'ok' as const };
+  });
+};

@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { FastifyReply } from 'fastify';
+import { LRUCache } from 'lru-cache';
+
+const FRESH_FOR_MS = 1000;
+const MAX_BYTES = 48 * 1024 * 1024;
+
+/** A JSON body that is serialised and compressed once, however often it is sent. */
+export interface PreparedReply {
+  etag: string;
+  plain: Buffer;
+  gzipped: Buffer;
+}
+
+export async function prepareReply(
+  body: unknown,
+  previous?: PreparedReply,
+): Promise<PreparedReply> {
+  const plain = Buffer.from(JSON.stringify(body));
+  const etag = `W/"${createHash('sha1').update(plain).digest('base64url')}"`;
+  return previous?.etag === etag
+    ? previous
+    : { etag, plain, gzipped: await promisify(gzip)(plain) };
+}
+
+export function sendPrepared(reply: FastifyReply, { etag, plain, gzipped }: PreparedReply) {
+  const { headers } = reply.request;
+  reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding, origin' });
+  if (headers['if-none-match'] === etag) return reply.code(304).send();
+  reply.type('application/json; charset=utf-8');
+  return headers['accept-encoding']?.includes('gzip')
+    ? reply.header('content-encoding', 'gzip').send(gzipped)
+    : reply.send(plain);
+}
+
+type Load = () => Promise<unknown>;
+
+/** Keeps published replies for a second, so every server shows an edit with no message between them. */
+export function createReplyCache() {
+  const replies = new LRUCache<string, PreparedReply, Load>({
+    max: 2000,
+    maxSize: MAX_BYTES,
+    sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
+    ttl: FRESH_FOR_MS,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, previous, { context: load }) => prepareReply(await load(), previous),
+  });
+  return {
+    /** Sends what `load` returns. Fastify does not serialise it, so `load` applies the reply's schema. */
+    send: async (reply: FastifyReply, key: string, load: Load) =>
+      sendPrepared(reply, await replies.forceFetch(key, { context: load })),
+    clear: () => replies.clear(),
+  };
+}
+
+export type ReplyCache = ReturnType<typeof createReplyCache>;

@@ -1,0 +1,145 @@
+CREATE TABLE "checklists" (
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"nr_id" text NOT NULL,
+	"title" text NOT NULL,
+	"items" jsonb NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "checklists_id_version_pk" PRIMARY KEY("id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "editors" (
+	"login" text PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "password_attempts" (
+	"login" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_ins" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"login" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "daily_talks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"date" date NOT NULL,
+	"title" text NOT NULL,
+	"topic" text NOT NULL,
+	"minutes" integer NOT NULL,
+	"body" text NOT NULL,
+	CONSTRAINT "daily_talks_date_unique" UNIQUE("date")
+);
+--> statement-breakpoint
+CREATE TABLE "holidays" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"date" date NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "holidays_date_unique" UNIQUE("date")
+);
+--> statement-breakpoint
+CREATE TABLE "indicators" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"group" text NOT NULL,
+	"label" text NOT NULL,
+	"value" double precision NOT NULL,
+	"unit" text NOT NULL,
+	"period" text NOT NULL,
+	"source" text NOT NULL,
+	"position" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "news" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"url" text NOT NULL,
+	"published_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "vacancies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"role" text NOT NULL,
+	"city" text NOT NULL,
+	"state" text NOT NULL,
+	"summary" text NOT NULL,
+	"apply_url" text NOT NULL,
+	"posted_at" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "loaded_content" (
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "loaded_content_kind_key_pk" PRIMARY KEY("kind","key")
+);
+--> statement-breakpoint
+CREATE TABLE "books" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"title" text NOT NULL,
+	"authors" text NOT NULL,
+	"year" integer,
+	"summary" text NOT NULL,
+	"pdf_url" text NOT NULL,
+	"cover_url" text
+);
+--> statement-breakpoint
+CREATE TABLE "courses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"title" text NOT NULL,
+	"summary" text NOT NULL,
+	"paid" boolean NOT NULL,
+	"lessons" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"board" text NOT NULL,
+	"exam" text NOT NULL,
+	"year" integer NOT NULL,
+	"topic" text NOT NULL,
+	"stem" text NOT NULL,
+	"options" jsonb NOT NULL,
+	"correct_index" integer NOT NULL,
+	"explanation" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "terms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"term" text NOT NULL,
+	"definition" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tips" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"topic" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_login_editors_login_fk" FOREIGN KEY ("login") REFERENCES "public"."editors"("login") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "news_order" ON "news" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "vacancies_order" ON "vacancies" USING btree ("posted_at","id");

@@ -1,0 +1,3 @@
+import type { ContentKind } from './contentKind';
+
+export const resourceContent: ContentKind[] = [];

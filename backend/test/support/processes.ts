@@ -1,0 +1,39 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+function runSource(file, args, environment) {
+  const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], {
+    env: { ...process.env, ...environment },
+  });
+  let printed = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (printed += text));
+  const ended = once(child, 'close').then(([code]) => ({ code, output: printed }));
+  return { child, ended, output: () => printed };
+}
+
+/** Runs `npm run manage`'s program to its end, giving `{code, output}`. */
+export function manage(databaseUrl, args, input = '') {
+  const { child, ended } = runSource('backend/commands/manage.ts', args, {
+    DATABASE_URL: databaseUrl,
+  });
+  child.stdin.end(input);
+  return ended;
+}
+
+/** The release entry as a process of its own, on the system clock. Rejects if it ends first. */
+export async function startServerProcess(databaseUrl, environment = {}) {
+  const settings = { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' };
+  const { child, ended, output } = runSource('backend/main.ts', [], {
+    ...settings,
+    ...environment,
+  });
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const listening = output().match(/listening at (http:[^"]+)/);
+      if (listening) resolve(listening[1]);
+    });
+    ended.then(({ code, output }) => reject(new Error(`exit ${code}: ${output}`)));
+  });
+  const stop = (signal = 'SIGTERM') => (child.kill(signal), ended);
+  return { url, pid: child.pid, output, stop };
+}

@@ -1,0 +1,1 @@
+export const TEST_LOGIN = { login: 'editor', password: 'prumo-dev-editor' };

@@ -9,7 +9,7 @@ import {
 } from '../pdf/geometry';
 import type { Page } from '../pdf/readPages';
 import { paragraphOf } from '../pdf/tags';
-import type { Figure } from './blocks';
+import { type Figure, isLine, type PageBlock } from './blocks';
 import { groupBy } from './groupBy';
 import { hasInk, readLines } from './lines';
 import { joinSpans } from './spans';
@@ -20,12 +20,16 @@ const SMALLEST_FIGURE = 8;
 
 const isVisible = (box: Box) => Math.min(widthOf(box), heightOf(box)) >= SMALLEST_FIGURE;
 
+/** Straight lines alone make a table, which may have a diagonal in its corner. */
+const isDrawing = (strokes: Shape[]) =>
+  strokes.some(({ kind }) => kind === 'art') ||
+  strokes.filter(({ kind }) => kind === 'slant').length > 1;
+
 /** Where there are pictures or drawings. Tags are no guide: Word tags text boxes as figures too. */
 export function findFigures(shapes: readonly Shape[]): Box[] {
   const ofKind = (...kinds: Shape['kind'][]) => shapes.filter(({ kind }) => kinds.includes(kind));
-  // Straight lines count only where they touch a curve or a slant, as in a flowchart.
-  const strokes = touchingGroups(ofKind('art', 'rule'), 1)
-    .filter((group) => group.some(({ kind }) => kind === 'art'))
+  const strokes = touchingGroups(ofKind('art', 'slant', 'rule'), 1)
+    .filter(isDrawing)
     .map(enclose);
   const drawings = touchingGroups(strokes, STROKE_GAP).map(enclose);
   return touchingGroups([...drawings, ...ofKind('image')], 1)
@@ -49,4 +53,17 @@ export function readFigure(box: Box, glyphs: Glyph[], page: Page): Figure {
     .map((label) => readLines(label, page).map(({ spans }) => spans))
     .map((lines) => joinSpans(lines, ' '));
   return { ...box, kind: 'figure', page: page.number, labels };
+}
+
+/** A fraction is typed as one line over another, and loses its bar as text: it gets a pointer. */
+export function pointToFractions(blocks: readonly PageBlock[]): PageBlock[] {
+  return blocks.flatMap((block, index): PageBlock[] => {
+    const above = blocks[index - 1];
+    const underFormula =
+      above && isLine(above) && /[=+]/.test(above.text) && above.page === block.page;
+    const isDivisor =
+      isLine(block) && !/[=:]|\p{L}{3}/u.test(block.text) && /\p{L}/u.test(block.text);
+    if (!underFormula || !isDivisor) return [block];
+    return [block, { ...enclose([above, block]), kind: 'figure', page: block.page, labels: [] }];
+  });
 }

@@ -1,57 +1,66 @@
 import type { Glyph } from '../pdf/drawing';
-import { type Box, holdsMiddleOf, middleY } from '../pdf/geometry';
+import { holdsMiddleOf, middleY } from '../pdf/geometry';
 import type { Page } from '../pdf/readPages';
 import { markStrikes } from '../pdf/strikes';
+import { isFrame } from '../pdf/tags';
 import { findGrids, readRuledTable } from '../tables/ruledTable';
 import { readTaggedTable } from '../tables/taggedTable';
-import { isLine, type PageBlock } from './blocks';
+import { type Figure, isLine, type PageBlock, type Table } from './blocks';
 import { findFigures, labelsIn, readFigure } from './figures';
-import { groupBy } from './groupBy';
 import { hasInk, readLines } from './lines';
+import { Pool } from './pool';
 
-/** The list of portarias under the title is tagged as a table in some files only. */
-const isHistory = (glyphs: Glyph[]) =>
+/** The list of portarias under the title is a table in some files only. */
+const isHistory = (glyphs: Glyph[], { number }: Page) =>
+  number <= 2 &&
   /^\s*(Publica[çc]|Altera[çc]|Atualiza[çc]|D\.O\.U|Portaria).*\d\d\/\d\d\/\d\d/.test(
     glyphs.map(({ text }) => text).join(''),
   );
 
-/**
- * Sorts a page into tables, figures and lines, from top to bottom. Each takes its glyphs from one
- * pool and what remains becomes lines, so no text is lost or read twice.
- */
+/** Sorts a page into tables, figures and lines, from top to bottom. */
 export function layOutPage(page: Page): PageBlock[] {
   markStrikes(page);
-  const unread = new Set(page.glyphs);
-  const take = (glyphs: Glyph[]) => glyphs.filter((glyph) => unread.delete(glyph));
-  const unreadIn = (box: Box) => [...unread].filter((glyph) => holdsMiddleOf(box, glyph));
-  const glyphsById = groupBy(page.glyphs, ({ contentId }) => contentId);
-  const glyphsOf = (ids: number[]) => ids.flatMap((id) => glyphsById.get(id) ?? []);
-  const shapesById = groupBy(page.shapes, ({ contentId }) => contentId);
-  const blocks: PageBlock[] = [];
+  const pool = new Pool(page);
+  const level = (block: PageBlock) => (isLine(block) ? middleY(block) : block.top);
+  return [
+    ...takeTaggedTables(pool, page),
+    ...takeFigures(pool, page),
+    ...takeRuledTables(pool, page),
+    ...readLines(pool.glyphs, page),
+  ].sort((a, b) => level(a) - level(b));
+}
 
-  const takeCell = (ids: number[]) => {
-    const shapes = ids.flatMap((id) => shapesById.get(id) ?? []);
-    for (const id of ids) shapesById.delete(id);
-    const figures = findFigures(shapes).map((box) => readFigure(box, [], page));
-    return { glyphs: take(glyphsOf(ids)), figures };
-  };
-  for (const rows of page.tags.tables) {
-    if (isHistory(glyphsOf(rows.flat(2)))) continue;
+function takeTaggedTables(pool: Pool, page: Page): Table[] {
+  return page.tags.tables.flatMap((rows) => {
+    // One cell that opens a page may be the end of a wider table.
+    const mayRunOn = page.number > 1 && rows.flat(2).includes(0);
+    if ((isFrame(rows) && !mayRunOn) || isHistory(pool.glyphsOf(rows.flat(2)), page)) return [];
+
+    const takeCell = (ids: number[]) => ({
+      glyphs: pool.take(pool.glyphsOf(ids)),
+      figures: findFigures(pool.take(pool.shapesOf(ids))).map((box) => readFigure(box, [], page)),
+    });
     const table = readTaggedTable(
       rows.map((row) => row.map(takeCell)),
       page,
     );
-    if (table.slots.length > 0) blocks.push(table);
-  }
-  for (const box of findFigures([...shapesById.values()].flat())) {
-    blocks.push(readFigure(box, take(labelsIn(box, [...unread])), page));
-  }
-  for (const grid of findGrids(page)) {
-    const glyphs = unreadIn(grid);
-    if (glyphs.some(hasInk) && !isHistory(glyphs))
-      blocks.push(readRuledTable(grid, take(glyphs), page));
-  }
+    return table.slots.length > 0 ? [table] : [];
+  });
+}
 
-  const level = (block: PageBlock) => (isLine(block) ? middleY(block) : block.top);
-  return [...blocks, ...readLines([...unread], page)].sort((a, b) => level(a) - level(b));
+function takeFigures(pool: Pool, page: Page): Figure[] {
+  // What a tagged page leaves out of its tags is its footer, which a figure may overlap.
+  const isContent = ({ contentId }: Glyph) => contentId !== null || page.tags.paragraphs.size === 0;
+  return findFigures(pool.shapes).map((box) => {
+    pool.take(pool.shapes.filter((shape) => holdsMiddleOf(box, shape)));
+    return readFigure(box, pool.take(labelsIn(box, pool.glyphs.filter(isContent))), page);
+  });
+}
+
+function takeRuledTables(pool: Pool, page: Page): Table[] {
+  return findGrids(pool.shapes).flatMap((grid) => {
+    const glyphs = pool.glyphs.filter((glyph) => holdsMiddleOf(grid, glyph));
+    if (!glyphs.some(hasInk) || isHistory(glyphs, page)) return [];
+    return [readRuledTable(grid, pool.take(glyphs), page)];
+  });
 }

@@ -9,9 +9,8 @@ import { append, joinSpans, type Span, textOf } from './spans';
 // Distances, in font sizes.
 const SAME_BASELINE = 0.3;
 const SCRIPT_REACH = 0.55;
-const SCRIPT_SHIFT = 0.06;
+const SCRIPT_SHIFT = 0.04;
 const SCRIPT_SIZE = 0.85;
-const NARROWEST_SPACE = 0.06;
 const UNWRITTEN_SPACE = 0.17;
 const COLUMN_GAP = 2;
 
@@ -59,15 +58,17 @@ function gatherRows(glyphs: readonly Glyph[]): Row[] {
 
 function splitWords(glyphs: Glyph[]): Glyph[][] {
   const words: Glyph[][] = [];
-  let afterSpace = false;
+  let space: Glyph | undefined;
   for (const glyph of glyphs) {
     if (hasInk(glyph)) {
       const word = words.at(-1);
       const gap = (glyph.start - (word?.at(-1)?.end ?? -Infinity)) / glyph.size;
-      if (word && gap < (afterSpace ? NARROWEST_SPACE : UNWRITTEN_SPACE)) word.push(glyph);
+      // An empty paragraph's space may lie under a word, and does not part it.
+      const spaced = space && (space.contentId === glyph.contentId || gap > UNWRITTEN_SPACE / 3);
+      if (word && !spaced && gap < UNWRITTEN_SPACE) word.push(glyph);
       else words.push([glyph]);
     }
-    afterSpace = !hasInk(glyph);
+    space = hasInk(glyph) ? undefined : glyph;
   }
   return words;
 }

@@ -18,7 +18,7 @@ const ITEM_NUMBER =
   /^(\d{1,2}(?:\.\d{1,3})*)(?:\.? ?[-–](?= |\p{Lu})|\.(?!\d)|(?= |$|\p{Lu}\p{L}))/u;
 const ROMAN = '(?=[IVXL])(?:XL|L?X{0,3})(?:IX|IV|V?I{0,3})';
 
-export const ALINEA = /^([a-z])\1?(\.?\d{1,2})*\s?\)/;
+export const ALINEA = /^([a-z])\1?((\.?\d{1,2})*\s?\)|(\.\d{1,2})+ [-–] )/;
 export const INCISO = new RegExp(`^${ROMAN}(?:\\.(?!\\d)|\\)| ?[-–] )`);
 export const BULLET = /^[-–•●▪■➢✓] ?\p{L}/u;
 
@@ -37,3 +37,9 @@ export const startsWithMarker = (line: Text) =>
   [ALINEA, INCISO, BULLET].some((marker) => marker.test(line.text));
 
 export const endsSentence = (text: string) => /([.:;!?)][”"]?|[;,] (e|ou|e\/ou),?)$/.test(text);
+
+/** Whether the last word is one that no sentence ends with. */
+export const awaitsMore = (text: string) =>
+  /[^;,] (a|e|ou|de|d[ao]s?|n[ao]s?|em|com|para|pel[ao]s?|(sub)?ite(m|ns)|Figura|Quadro|Tabela|n\.?º)$/.test(
+    text,
+  );

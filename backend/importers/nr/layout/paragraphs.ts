@@ -1,14 +1,15 @@
 import { type Block, isLine, type Line, type PageBlock, type Paragraph } from './blocks';
 import { groupBy } from './groupBy';
-import { endsSentence, readItemNumber, startsWithMarker } from './markers';
+import { awaitsMore, endsSentence, readItemNumber, startsWithMarker } from './markers';
 import { append, isWholly, textOf } from './spans';
 
 /** In font sizes: the widest gap between the lines of a paragraph, and room for a space. */
 const LINE_GAP = 0.6;
 const WORD_SPACE = 0.6;
+const RANGE = /^[\d.,]+ a [\d.,]+$/;
 
 /** Whether the next line's first word would not have fitted on this one. */
-export const isFull = (line: Line, next: Line, margin: number) =>
+const isFull = (line: Line, next: Line, margin: number) =>
   line.sideways || line.right + next.firstWordWidth + line.size * WORD_SPACE > margin;
 
 const sharesTag = (line: Line, next: Line) =>
@@ -21,14 +22,18 @@ function continues(line: Line, next: Line, margin: number): boolean {
   const finished = endsSentence(line.text);
   const full = isFull(line, next, margin);
   const apart = line.page === next.page && next.top - line.bottom > line.size * LINE_GAP;
-  if (apart && !tagged) return false;
+  if ((apart && !tagged) || RANGE.test(line.text)) return false;
 
   if (startsWithMarker(next)) {
     // A cross-reference that wraps to the start of a line is not bold, and cuts a sentence.
-    const bold = readItemNumber(next)?.bold ?? false;
-    return full && (tagged ? !(bold && finished) : tagged === undefined && !bold && !finished);
+    const { bold = false, depth = 0 } = readItemNumber(next) ?? {};
+    const readsOn = depth > 1 && /^\S+ \p{Ll}/u.test(next.text);
+    if (depth > 0 && awaitsMore(line.text) && (readsOn || !bold)) return true;
+    if (readsOn && full && !bold && !/[.:;]$/.test(line.text)) return true;
+    if (tagged) return full && !(finished && (bold || /;( e| ou)?$/.test(line.text)));
+    return full && !bold && !finished && tagged === undefined;
   }
-  const midSentence = !finished && /^\p{Ll}/u.test(next.text);
+  const midSentence = awaitsMore(line.text) || (!finished && /^\p{Ll}/u.test(next.text));
   if (tagged !== undefined) return tagged ? full || midSentence : full && midSentence;
   if (isWholly('bold', line.spans) !== isWholly('bold', next.spans)) return full && midSentence;
   return (
@@ -38,7 +43,7 @@ function continues(line: Line, next: Line, margin: number): boolean {
 
 function separator(line: Line, next: Line, margin: number): string {
   // The Ministry does not hyphenate, so a hyphen at the end of a line belongs to the word.
-  if (/\S[-/]$/.test(line.text) && !line.endsInSpace) return '';
+  if (/\p{L}-$/u.test(line.text) || (/\S[-/]$/.test(line.text) && !line.endsInSpace)) return '';
   const wordIsCut =
     sharesTag(line, next) &&
     !line.endsInSpace &&

@@ -1,12 +1,15 @@
 import { nrAnchor } from '@prumo/domain/rules/nrAnchor';
 import { groupBy } from '../layout/groupBy';
 
-/** Gives each entry its own id. The originals repeat some numbers; a repeat ends in `_2`, `_3`… */
-export function assignAnchors<T extends { reference: string; claim: number }>(entries: T[]) {
+/**
+ * Gives each entry its own id. Where the original repeats a number, the first one that is not
+ * struck out takes the anchor, and the others end in `_2`, `_3`…
+ */
+export function assignAnchors<T extends { reference: string; struck: boolean }>(entries: T[]) {
   const anchors = new Map<T, string>();
   for (const [anchor, rivals] of groupBy(entries, ({ reference }) => nrAnchor(reference))) {
     rivals
-      .sort((a, b) => b.claim - a.claim)
+      .sort((a, b) => Number(a.struck) - Number(b.struck))
       .forEach((entry, rank) => anchors.set(entry, rank === 0 ? anchor : `${anchor}_${rank + 1}`));
   }
   return anchors;

@@ -1,6 +1,6 @@
 import type { Block, Paragraph } from '../layout/blocks';
 import { type ItemNumber, readItemNumber, startsWithMarker } from '../layout/markers';
-import { isWholly, sliceSpans, type Span } from '../layout/spans';
+import { isWholly, sliceSpans, type Span, textOf } from '../layout/spans';
 
 const LONGEST_TITLE = 220;
 const OF_THE_NR = '(?: d[ao] (?:NR[ -]*\\d+|Anexo \\w+))?';
@@ -10,6 +10,8 @@ const DIVISION = new RegExp(
 );
 const GLOSSARY = new RegExp(`^Glossário${OF_THE_NR}:?$`, 'i');
 const CONTENTS = /^(Sumário|Índice):?$/i;
+const SENTENCE =
+  /^([OA]s?|É|São|Est[ea]s?|Para|N[oa]s?|Tod[oa]s?) |\b(deve|pode|ser[áã]|aplicam?-se|consideram?-se)|[:;]$/i;
 /** Who changed a passage and when: "(Alterado pela Portaria…)". */
 const AMENDMENT_NOTE = / ?\((?=[^()]*(Portaria|Vigência|vigor|Vide |Retifica))/i;
 
@@ -51,10 +53,10 @@ export function standsOut(paragraph: Paragraph): boolean {
   return isWholly('bold', title) || (/\p{Lu}/u.test(text) && !/\p{Ll}/u.test(text));
 }
 
-/** Whether a block can be the title that is set under "ANEXO II". */
+/** Whether a block can be the title, or a note, that is set under "ANEXO II". */
 export const isDivisionTitle = (block: Block | undefined): block is Paragraph =>
   block?.kind === 'paragraph' &&
-  standsOut(block) &&
+  (standsOut(block) || splitNote(block).text === '') &&
   !startsWithMarker(block) &&
   !CONTENTS.test(block.text) &&
   !/^(Quadro|Tabela) (N|\d|[IVX]+\b)/i.test(block.text) &&
@@ -71,9 +73,11 @@ export function isChapterTitle(
   if (!/\p{L}/u.test(text) || text.length > LONGEST_TITLE) return false;
   const leadsItems = next?.value.startsWith(`${number.value}.`) ?? false;
   const isPhrase = !/([.:;,]|; e|; ou)$/.test(text);
-  const isShort = text.split(' ').length <= 8 && !/[:;]$/.test(text);
+  const isSentence = SENTENCE.test(textOf(words).trim());
   return (
-    isWholly('bold', words) || (leadsItems && (isPhrase || isShort)) || (number.bold && isPhrase)
+    isWholly('bold', words) ||
+    (leadsItems && (isPhrase || !isSentence)) ||
+    (number.bold && isPhrase && !isSentence)
   );
 }
 

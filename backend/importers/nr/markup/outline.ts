@@ -17,8 +17,7 @@ const MOST_TITLE_LINES = 3;
 interface Anchored {
   reference: string;
   spans: Span[];
-  /** Where a reference repeats, the highest claim gets its anchor. */
-  claim: number;
+  struck: boolean;
 }
 
 export type Entry =
@@ -28,16 +27,12 @@ export type Entry =
   | Table
   | Figure;
 
-/** Wording in force comes before struck wording, and a bold number before a plain one. */
-const claimOf = (label: Span[]) =>
-  (isWholly('struck', label) ? 0 : 2) + Number(isWholly('bold', label));
-
 const asText = (spans: Span[]): Entry[] => (spans.length > 0 ? [{ kind: 'text', spans }] : []);
 
 /** Says what each block is to the NR: a heading, a numbered item or text that belongs to one. */
 export function outline(blocks: readonly Block[], nrNumber: number): Entry[] {
   const contents = findContents(blocks);
-  const scope = new Scope();
+  const scope = new Scope(nrNumber);
   const numbers = blocks.map(
     (block) => (block.kind === 'paragraph' && readItemNumber(block)) || undefined,
   );
@@ -56,32 +51,34 @@ export function outline(blocks: readonly Block[], nrNumber: number): Entry[] {
       return divisionHeading(block, titles, division, scope);
     }
     const number = numbers[at];
-    if (!number || !isItem(number, scope, nrNumber)) return asText(block.spans);
+    const next = number && numbers.slice(at + 1).find(Boolean);
+    if (!number || !scope.opensItem(number, next)) return asText(block.spans);
 
     const reference = scope.reference(number.value);
-    const claim = claimOf(sliceSpans(block.spans, 0, number.value.length));
+    const struck = isWholly('struck', sliceSpans(block.spans, 0, number.value.length));
     const isTopLevel = number.depth === (scope.inBody ? 2 : 1);
-    if (isTopLevel && isChapterTitle(block, number, numbers.slice(at + 1).find(Boolean))) {
+    if (isTopLevel && isChapterTitle(block, number, next)) {
       const { title, note } = splitNote(block);
       const level = scope.inBody ? 2 : 3;
-      return [{ kind: 'heading', level, reference, claim, spans: title }, ...asText(note)];
+      return [{ kind: 'heading', level, reference, struck, spans: title }, ...asText(note)];
     }
-    return { kind: 'item', reference, claim, spans: block.spans, labelLength: number.label.length };
+    return {
+      kind: 'item',
+      reference,
+      struck,
+      spans: block.spans,
+      labelLength: number.label.length,
+    };
   });
 }
 
-/** In the body a plain "1." only counts a list, as it does in a glossary. */
-function isItem({ value, depth, bold }: ItemNumber, scope: Scope, nrNumber: number) {
-  if (scope.inBody) return value.startsWith(`${nrNumber}.`) || (bold && depth > 2);
-  return !scope.inGlossary || depth > 1;
-}
-
-/** The title under an annex's name, which may be typed as one paragraph for each line. */
+/** The title under an annex's name, which may follow a note and take several paragraphs. */
 function titlesAfter(blocks: readonly Block[], at: number): Paragraph[] {
   const titles: Paragraph[] = [];
   for (const block of blocks.slice(at + 1, at + 1 + MOST_TITLE_LINES)) {
     if (!isDivisionTitle(block)) break;
-    const [above, line] = [titles.at(-1)?.lines.at(-1), block.lines[0]];
+    const above = titles.findLast((title) => splitNote(title).text)?.lines.at(-1);
+    const [line] = block.lines;
     if (above && line && (above.page !== line.page || line.top - above.bottom > above.size / 2))
       break;
     titles.push(block);
@@ -104,7 +101,7 @@ function divisionHeading(
     {
       kind: 'heading',
       ...scope.enter(division),
-      claim: claimOf(head.title),
+      struck: isWholly('struck', head.title),
       spans: joinSpans([head.title, title], ' - '),
     },
     ...[head, ...rest].flatMap(({ note }) => asText(note)),

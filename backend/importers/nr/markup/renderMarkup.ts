@@ -1,4 +1,5 @@
 import { escapeHtml } from '@prumo/domain/rules/html';
+import { pointToFractions } from '../layout/figures';
 import { joinLines, pageMargins } from '../layout/paragraphs';
 import { isWholly, joinSpans, plain, sliceSpans, type Span } from '../layout/spans';
 import { gatherAlignedTables } from '../tables/alignedTable';
@@ -14,10 +15,12 @@ const renderTitle = (spans: Span[]) =>
   renderSpans(spans.map((span) => ({ ...span, bold: false, italic: false })));
 
 export function renderMarkup({ number, titleLines, notes, history, body }: Header): string {
-  const marginOf = pageMargins(body);
-  const blocks = gatherAlignedTables(body).map((block) =>
-    block.kind === 'table' ? splitStackedRows(block) : block,
+  const blocks = joinTables(
+    gatherAlignedTables(pointToFractions(body)).map((block) =>
+      block.kind === 'table' ? splitStackedRows(block) : block,
+    ),
   );
+  const marginOf = pageMargins(blocks);
   return [
     `<h1>${renderTitle(
       joinSpans(
@@ -27,7 +30,7 @@ export function renderMarkup({ number, titleLines, notes, history, body }: Heade
     )}</h1>`,
     ...renderEntries(outline(joinLines(notes, marginOf), number)),
     ...history.map(({ spans }) => renderParagraph(spans, 'history')),
-    ...renderEntries(outline(joinLines(joinTables(blocks), marginOf), number)),
+    ...renderEntries(outline(joinLines(blocks, marginOf), number)),
   ].join('\n');
 }
 

@@ -1,6 +1,5 @@
 import { type Cell, isLine, type Table } from '../layout/blocks';
 import { joinLines } from '../layout/paragraphs';
-import { isWholly } from '../layout/spans';
 import { renderFigure, renderSpans } from './renderText';
 
 /** Word's usual padding, in points. */
@@ -16,13 +15,9 @@ function renderContent({ content, right }: Cell): string {
 }
 
 const isBoldRow = (row: (Cell | null)[]) =>
-  isWholly(
-    'bold',
-    row
-      .flatMap((cell) => cell?.content ?? [])
-      .filter(isLine)
-      .flatMap(({ spans }) => spans),
-  );
+  row
+    .flatMap((cell) => cell?.content ?? [])
+    .every((block) => isLine(block) && block.spans.some(({ bold }) => bold));
 
 export function renderTable({ slots }: Table): string {
   // Word tags any first row or column as a heading, so bold type is the better sign.

@@ -1,3 +1,4 @@
+import type { ItemNumber } from '../layout/markers';
 import type { Division } from './headings';
 
 const ROMAN_DIGITS: Record<string, number> = { I: 1, V: 5, X: 10 };
@@ -19,7 +20,12 @@ export class Scope {
   private annex = '';
   private part = '';
   private hasGlossary = false;
-  inGlossary = false;
+  private inGlossary = false;
+  private chapter = 0;
+  /** Where a plain list has got to, since the last item. */
+  private listed: number | undefined;
+
+  constructor(private readonly nrNumber: number) {}
 
   get inBody() {
     return this.annex === '' && this.part === '';
@@ -29,7 +35,24 @@ export class Scope {
     return [this.annex, this.part, number].filter(Boolean).join(' ');
   }
 
+  /** Whether a number opens an item, rather than counting a list such as a figure's legend. */
+  opensItem({ value, depth, bold }: ItemNumber, next: ItemNumber | undefined): boolean {
+    if (this.inBody) return value.startsWith(`${this.nrNumber}.`) || (bold && depth > 2);
+    const first = parseInt(value);
+    const isNextChapter =
+      this.listed === undefined
+        ? first > this.chapter
+        : first === this.chapter + 1 && first !== this.listed + 1;
+    const opens =
+      depth > 1 || (!this.inGlossary && (bold || isNextChapter || next?.value === `${value}.1`));
+    if (opens) this.chapter = first;
+    this.listed = opens ? undefined : first;
+    return opens;
+  }
+
   enter({ kind, name }: Division): { reference: string; level: 2 | 3 } {
+    this.chapter = 0;
+    this.listed = undefined;
     this.inGlossary = kind === 'glossary';
     if (this.inGlossary) {
       const reference = this.hasGlossary ? this.reference(name) : name;

@@ -18,9 +18,9 @@ export interface Glyph extends Box {
   clip: Box;
 }
 
-/** A painted mark: a thin straight `rule`, a filled rectangle (`area`), other `art` or an `image`. */
+/** A painted mark: a level or upright `rule`, a `slant` line, other `art` or an `image`. */
 export interface Shape extends Box {
-  kind: 'rule' | 'area' | 'art' | 'image';
+  kind: 'rule' | 'slant' | 'art' | 'image';
   contentId: number | null;
 }
 

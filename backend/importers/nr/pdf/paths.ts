@@ -54,8 +54,9 @@ export function paintOutline(
   const bounds = enclose(points);
   const sides = points.slice(1).map((_, index) => enclose(points.slice(index, index + 2)));
   if (curved || sides.some((side) => thickness(side) > STRAIGHTNESS)) {
-    return [{ ...bounds, kind: 'art' }];
+    return [{ ...bounds, kind: points.length === 2 ? 'slant' : 'art' }];
   }
   if (thickness(bounds) <= THICKEST_RULE) return [{ ...bounds, kind: 'rule' }];
-  return stroked ? sides.map((side) => ({ ...side, kind: 'rule' })) : [{ ...bounds, kind: 'area' }];
+  // A filled rectangle is only shading.
+  return stroked ? sides.map((side) => ({ ...side, kind: 'rule' })) : [];
 }

@@ -1,21 +1,39 @@
 import type { Drawing, Glyph, Shape } from './drawing';
-import { heightOf, middleX, middleY, widthOf } from './geometry';
+import { enclose, heightOf, middleX, middleY, touches, widthOf } from './geometry';
 
 /** How far from a letter's middle a strike may run, in font sizes. An underline is twice as far. */
 const STRIKE_REACH = 0.18;
 
+const isLevel = (rule: Shape) => widthOf(rule) > heightOf(rule);
+
 function crosses(rule: Shape, glyph: Glyph): boolean {
   const [x, y, reach] = [middleX(glyph), middleY(glyph), glyph.size * STRIKE_REACH];
-  const level = widthOf(rule) > heightOf(rule);
+  const level = isLevel(rule);
   return glyph.turns % 2 === 0
     ? level && Math.abs(middleY(rule) - y) < reach && rule.left <= x && x <= rule.right
     : !level && Math.abs(middleX(rule) - x) < reach && rule.top <= y && y <= rule.bottom;
 }
 
+/** Text may overflow a border, which ends at a corner and not where the letters do. */
+function isBorder(rule: Shape, crossed: Glyph[], rules: Shape[]): boolean {
+  const lengthOf = isLevel(rule) ? widthOf : heightOf;
+  if (Math.abs(lengthOf(rule) - lengthOf(enclose(crossed))) < 1) return false;
+  const crosswise = rules.filter((other) => isLevel(other) !== isLevel(rule));
+  const ends = [
+    { ...rule, right: rule.left, bottom: rule.top },
+    { ...rule, left: rule.right, top: rule.bottom },
+  ];
+  return ends.some((end) => crosswise.some((other) => touches(other, end, 1)));
+}
+
 /** Revoked wording is ordinary text in the file, with a line drawn through it. */
 export function markStrikes({ glyphs, shapes }: Drawing) {
-  for (const rule of shapes) {
-    if (rule.kind !== 'rule' || Math.max(widthOf(rule), heightOf(rule)) < 2) continue;
-    for (const glyph of glyphs) glyph.struck ||= crosses(rule, glyph);
+  const rules = shapes.filter(
+    (shape) => shape.kind === 'rule' && Math.max(widthOf(shape), heightOf(shape)) >= 2,
+  );
+  for (const rule of rules) {
+    const crossed = glyphs.filter((glyph) => crosses(rule, glyph));
+    if (crossed.length === 0 || isBorder(rule, crossed, rules)) continue;
+    for (const glyph of crossed) glyph.struck = true;
   }
 }

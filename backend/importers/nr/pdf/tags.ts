@@ -30,11 +30,14 @@ function contentIds(node: TagNode): number[] {
 const paragraphsBelow = (node: TagNode): TagNode[] =>
   findAll(node, PARAGRAPH_ROLE).flatMap((paragraph) => [paragraph, ...paragraphsBelow(paragraph)]);
 
+/** A table of one column is only a frame around ordinary text, such as a whole annex. */
+export const isFrame = (rows: readonly unknown[][]) => rows.every((cells) => cells.length <= 1);
+
 function tablesBelow(node: TagNode): TableTags[] {
   return findAll(node, /^Table$/).flatMap((table) => {
     const rows = findAll(table, /^TR$/).map((row) => findAll(row, /^T[DH]$/).map(contentIds));
-    // A table of one column is only a frame around ordinary text, such as a whole annex.
-    return rows.some((cells) => cells.length > 1) ? [rows] : tablesBelow(table);
+    const framed = isFrame(rows) ? tablesBelow(table) : [];
+    return framed.length > 0 ? framed : [rows];
   });
 }
 

@@ -6,9 +6,13 @@ import { findColumns, placeInColumns } from './columns';
 /** A list's marker before a tab: "a)", "1:", "34.17.2". */
 const LIST_MARKER = /^([\w.]+[).:]|\d+(\.\d+){2,}|[-–•●▪])$/;
 
-const hasColumns = (block: PageBlock): block is Line =>
-  isLine(block) &&
-  block.phrases.length > (LIST_MARKER.test(textOf(block.phrases[0]?.spans ?? [])) ? 2 : 1);
+function hasColumns(block: PageBlock): block is Line {
+  const [first = '', ...others] = isLine(block)
+    ? block.phrases.map(({ spans }) => textOf(spans))
+    : [];
+  const isJustified = others.length > 2 && others.every((text) => /^\p{Ll}\S*$/u.test(text));
+  return !isJustified && others.length > (LIST_MARKER.test(first) ? 1 : 0);
+}
 
 const cellsOf = (line: Line): Cell[] =>
   line.phrases.map((phrase) => ({
@@ -22,7 +26,6 @@ function asTable(lines: Line[]): Table | null {
   const rows = lines.map(cellsOf);
   const columns = findColumns(rows.flat());
   const slots = placeInColumns(rows, columns);
-  // Justified text has wide gaps too, but they do not line up.
   const linesUp = slots.every((row, index) => row.filter(Boolean).length === rows[index]?.length);
   if (!first || !second || !linesUp || !rows.some((row) => row.length === columns.length))
     return null;

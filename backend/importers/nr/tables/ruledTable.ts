@@ -1,6 +1,6 @@
 import type { Cell, Table } from '../layout/blocks';
 import { readLines } from '../layout/lines';
-import type { Glyph } from '../pdf/drawing';
+import type { Glyph, Shape } from '../pdf/drawing';
 import {
   type Box,
   distinctPositions,
@@ -22,7 +22,7 @@ export interface Grid extends Box {
 }
 
 /** The grids of at least two rows and two columns that are drawn on the page. */
-export function findGrids({ shapes }: Page): Grid[] {
+export function findGrids(shapes: readonly Shape[]): Grid[] {
   const rules = shapes.filter(({ kind }) => kind === 'rule');
   return touchingGroups(rules, JOINT).flatMap((group) => {
     const borders = new Borders(group);

@@ -21,7 +21,9 @@ function contentBox({ glyphs, figures }: CellContent): Box {
 export function readTaggedTable(tagged: CellContent[][], page: Page): Table {
   const rows = tagged
     .map((row) => row.filter(({ glyphs, figures }) => glyphs.length + figures.length > 0))
-    .filter((row) => row.length > 0);
+    .filter((row) => row.length > 0)
+    // The tags do not always list a row's cells from left to right.
+    .map((row) => row.sort((a, b) => middleX(contentBox(a)) - middleX(contentBox(b))));
   const borders = new Borders(page.shapes);
   const bounds = enclose(rows.flat().map(contentBox));
   const cells = rows.map((row) => measureRow(row, bounds, borders, page));

@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{domain,backend}/test/**/*.test.ts'],
+    include: ['{domain,ui,backend}/test/**/*.test.ts'],
     // Importers start child processes, which inherit this loader to run TypeScript source.
     execArgv: ['--import', 'tsx'],
     testTimeout: 60_000,

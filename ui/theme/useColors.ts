@@ -1,0 +1,6 @@
+import { createContext, useContext } from 'react';
+import { LIGHT_COLORS } from './colors';
+
+export const ColorsContext = createContext(LIGHT_COLORS);
+
+export const useColors = () => useContext(ColorsContext);

@@ -13,3 +13,9 @@ let numberFormat: Intl.NumberFormat | undefined;
 
 export const formatNumber = (value: number) =>
   (numberFormat ??= new Intl.NumberFormat('pt-BR')).format(value);
+
+/** "12 kB", "3,4 MB". */
+export const formatBytes = (bytes: number) =>
+  bytes <= 999_000
+    ? `${Math.ceil(bytes / 1000)} kB`
+    : `${formatNumber(Math.round(bytes / 100_000) / 10)} MB`;

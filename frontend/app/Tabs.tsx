@@ -1,0 +1,28 @@
+import { AboveTabBar } from '@prumo/ui/layouts/useScrollFrame';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { TabBar } from '../components/navigation/TabBar';
+import type { TabRoutes } from '../hooks/useAppNavigation';
+import { AuditsScreen } from './audits/AuditsScreen';
+import { HomeScreen } from './home/HomeScreen';
+import { MoreScreen } from './more/MoreScreen';
+import { NrsScreen } from './nrs/NrsScreen';
+import { StudyScreen } from './study/StudyScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs() {
+  return (
+    <AboveTabBar value>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Nrs" component={NrsScreen} />
+        <Tab.Screen name="Audits" component={AuditsScreen} />
+        <Tab.Screen name="Study" component={StudyScreen} />
+        <Tab.Screen name="More" component={MoreScreen} />
+      </Tab.Navigator>
+    </AboveTabBar>
+  );
+}

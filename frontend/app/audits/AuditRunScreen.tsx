@@ -1,0 +1,65 @@
+import type { AuditItem } from '@prumo/domain/models/audit';
+import { formatDay } from '@prumo/domain/rules/dates';
+import { IconButton } from '@prumo/ui/fields/IconButton';
+import { ListPage } from '@prumo/ui/layouts/ListPage';
+import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { AuditItemCard } from '../../components/cards/AuditItemCard';
+import { WithAuditItems } from '../../components/lists/WithAuditItems';
+import { AuditProgressBar } from '../../components/navigation/AuditProgressBar';
+import { useAuditHeading } from '../../hooks/audits/useAuditHeading';
+import { useFinishAudit } from '../../hooks/audits/useFinishAudit';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+
+export function AuditRunScreen({ route, navigation }: ScreenProps<'AuditRun'>) {
+  const { auditId } = route.params;
+  const heading = useAuditHeading(auditId);
+  const list = useRef<FlashListRef<AuditItem>>(null);
+  const [showGaps, setShowGaps] = useState(false);
+  const finish = useFinishAudit(auditId, (index) => {
+    setShowGaps(true);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  });
+  if (!heading) return null;
+
+  const title = (
+    <PageTitle
+      title={heading.site}
+      subtitle={`${heading.nrId} · ${heading.checklistTitle} · ${formatDay(heading.date)}`}
+      trailing={
+        <IconButton
+          tonal
+          icon="pencil-outline"
+          label="Editar local, auditor e data"
+          onPress={() => navigation.navigate('AuditDetails', { auditId })}
+        />
+      }
+    />
+  );
+  return (
+    <WithAuditItems auditId={auditId}>
+      {(items) => (
+        <>
+          <ListPage
+            ref={list}
+            header={title}
+            items={items}
+            keyOf={({ id }) => id}
+            groupOf={({ section }) => section}
+            renderItem={(item, index) => (
+              <AuditItemCard
+                auditId={auditId}
+                index={index}
+                nrId={heading.nrId}
+                item={item}
+                showGaps={showGaps}
+              />
+            )}
+          />
+          <AuditProgressBar auditId={auditId} total={items.length} onFinish={finish} />
+        </>
+      )}
+    </WithAuditItems>
+  );
+}

@@ -1,0 +1,63 @@
+import { countOf } from '@prumo/domain/rules/text';
+import { EmptyState } from '@prumo/ui/feedback/EmptyState';
+import { Notice } from '@prumo/ui/feedback/Notice';
+import { ListPage } from '@prumo/ui/layouts/ListPage';
+import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import { AuditCard } from '../../components/cards/AuditCard';
+import { useAuditList } from '../../hooks/audits/useAuditList';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { rereadUnreadableAudits } from '../../store/audits/auditThunks';
+
+function UnreadableNotice() {
+  const dispatch = useAppDispatch();
+  const count = useAppSelector(({ storage }) => storage.unreadableAudits.length);
+  if (count === 0) return null;
+  return (
+    <Notice
+      tone="warning"
+      message={`Não foi possível abrir ${countOf(count, 'auditoria', 'auditorias')}. Nada foi apagado do aparelho.`}
+      action={{ label: 'Tentar de novo', onPress: () => dispatch(rereadUnreadableAudits()) }}
+    />
+  );
+}
+
+export function AuditsScreen() {
+  const navigation = useAppNavigation();
+  const audits = useAuditList();
+  const add = { label: 'Nova auditoria', onPress: () => navigation.navigate('NewAudit') };
+  return (
+    <ListPage
+      header={
+        <>
+          <PageTitle
+            title="Auditorias"
+            subtitle="Inspecione com os checklists das NRs, mesmo sem sinal."
+          />
+          <UnreadableNotice />
+        </>
+      }
+      items={audits}
+      keyOf={({ id }) => id}
+      renderItem={(audit) => (
+        <AuditCard
+          audit={audit}
+          onPress={() =>
+            navigation.navigate(audit.status === 'draft' ? 'AuditRun' : 'Report', {
+              auditId: audit.id,
+            })
+          }
+        />
+      )}
+      add={audits.length > 0 ? add : undefined}
+      empty={
+        <EmptyState
+          icon="clipboard-check-outline"
+          title="Nenhuma auditoria ainda"
+          message="Escolha um checklist, responda no local e envie o relatório em PDF."
+          action={{ ...add, icon: 'plus' }}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { DiscardDialog } from '@prumo/ui/feedback/DiscardDialog';
+import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+
+interface LeaveGuardProps {
+  unsaved: boolean;
+}
+
+/** Asks before going back from unsaved work. Moving on with `replace` is not leaving. */
+export function LeaveGuard({ unsaved }: LeaveGuardProps) {
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction>();
+  usePreventRemove(unsaved, ({ data: { action } }) =>
+    action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
+  );
+  return (
+    held && (
+      <DiscardDialog
+        onDiscard={() => navigation.dispatch(held)}
+        onKeep={() => setHeld(undefined)}
+      />
+    )
+  );
+}

@@ -1,0 +1,22 @@
+import { File } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { PAGE_MARGIN_PT } from '../report/reportStyles';
+import type { Printer } from '../services';
+import { replaceFile } from './deviceFiles';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+// Android takes the margins from the page's @page rule, and iOS only from this option.
+const margins = {
+  top: PAGE_MARGIN_PT,
+  right: PAGE_MARGIN_PT,
+  bottom: PAGE_MARGIN_PT,
+  left: PAGE_MARGIN_PT,
+};
+
+export const devicePrinter: Printer = {
+  async printToPdf(html, path) {
+    const { uri } = await printToFileAsync({ html, margins, ...A4_POINTS });
+    await replaceFile(path, (partial) => new File(uri).move(partial));
+  },
+};

@@ -1,0 +1,3 @@
+export interface PushChannel {
+  requestPermission(): Promise<boolean>;
+}

@@ -1,0 +1,84 @@
+import {
+  combineReducers,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import type { Services } from '../services/services';
+import { auditsSlice } from './audits/auditsSlice';
+import type { LoadedState, SavedState } from './persistence/loadSavedState';
+import { savedReducers } from './persistence/savedSlices';
+import { createStateWriter } from './persistence/stateWriter';
+import { queries } from './queries';
+import { auditsFoundUnreadable, storageSlice, writeSettled } from './storageSlice';
+
+// Long enough for a tap to be painted before its write starts.
+const WRITE_DELAY_MS = 30;
+
+const rootReducer = combineReducers({
+  ...savedReducers,
+  audits: auditsSlice.reducer,
+  storage: storageSlice.reducer,
+  [queries.reducerPath]: queries.reducer,
+});
+
+interface ThunkExtra extends Services {
+  installationId: string;
+  /** Writes whatever is unsaved at once. A failure shows in `storage.writeFailed`. */
+  saveNow: () => Promise<void>;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type AppStore = Awaited<ReturnType<typeof createStore>>;
+
+export const saveNow = (): AppThunk<Promise<void>> => (_dispatch, _getState, extra) =>
+  extra.saveNow();
+
+/**
+ * Builds the store from storage that has already been read. Left to read for itself,
+ * redux-persist answers a slow or failed read by saving an empty state over the user's.
+ */
+export async function createStore(services: Services, loaded: LoadedState) {
+  const { saved, unreadableAudits, installationId } = loaded;
+  const write = createStateWriter(services.files, saved);
+
+  async function save(state: SavedState): Promise<void> {
+    const failed = !(await write(state));
+    if (failed !== store.getState().storage.writeFailed) store.dispatch(writeSettled({ failed }));
+  }
+
+  const persistence = {
+    key: 'prumo',
+    whitelist: ['audits', ...Object.keys(savedReducers)],
+    timeout: 0,
+    throttle: WRITE_DELAY_MS,
+    serialize: false,
+    deserialize: false,
+    storage: {
+      getItem: async () => saved,
+      setItem: (_key: string, state: SavedState) => save(state),
+      removeItem: () => Promise.reject(new Error('Saved state is never purged.')),
+    },
+  };
+  const extraArgument: ThunkExtra = {
+    ...services,
+    installationId,
+    saveNow: () => save({ ...store.getState() }),
+  };
+  const store = configureStore({
+    reducer: persistReducer<RootState>(persistence, rootReducer),
+    // Both checks walk the whole state on every action, which makes a dev build crawl.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument },
+        serializableCheck: false,
+        immutableCheck: false,
+      }).concat(queries.middleware),
+  });
+
+  await new Promise<void>((rehydrated) => persistStore(store, null, rehydrated));
+  store.dispatch(auditsFoundUnreadable(unreadableAudits));
+  return store;
+}

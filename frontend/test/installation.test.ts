@@ -1,0 +1,12 @@
+import storage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
+import { loadInstallationId } from '../services/installation';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+
+test('each installation makes a random ID once and keeps it', async () => {
+  const id = await loadInstallationId(storage);
+  expect(await loadInstallationId(storage)).toBe(id);
+
+  await storage.clear();
+  expect(await loadInstallationId(storage)).not.toBe(id);
+});

@@ -28,7 +28,7 @@ async function launch() {
     [APP_PORT, ADMIN_PORT].map((port) => `http://${name}:${port}`),
   );
   const printer = Fastify().register(cors, { origin: origins }).register(pdfPrinter);
-  const printerUrl = await printer.listen({ host: '127.0.0.1' });
+  const printerUrl = await printer.listen({ host: '127.0.0.1', port: 0 });
   await startDevServer(settings, origins);
 
   const bundlers = [

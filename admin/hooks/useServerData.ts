@@ -1,0 +1,30 @@
+import type { LoadState } from '@prumo/ui/feedback/LoadFallback';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import type { z } from 'zod';
+import { serverQueries } from '../store/serverQueries';
+
+export interface ServerData<Data> extends LoadState {
+  data: Data | undefined;
+}
+
+/**
+ * Reads a path under /admin/api: when the page comes into view, after every write and, if asked,
+ * at an interval. Pass the result to a page as its `load`. The schema must be a constant.
+ */
+export function useServerData<Data>(
+  path: string,
+  schema: z.ZodType<Data>,
+  pollingInterval?: number,
+): ServerData<Data> {
+  const { currentData, isError, isFetching, refetch } = serverQueries.useReadQuery(path, {
+    pollingInterval,
+  });
+  const data = useMemo(() => schema.safeParse(currentData).data, [schema, currentData]);
+  const refresh = useCallback(() => void refetch(), [refetch]);
+  useFocusEffect(refresh);
+
+  const withData = isError ? 'stale' : 'ready';
+  const withoutData = isFetching ? 'loading' : 'failed';
+  return { data, status: data === undefined ? withoutData : withData, refreshing: false, refresh };
+}

@@ -1,0 +1,105 @@
+import { resolve } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { startTestServer } from '../../backend/test/support/testServer';
+import { PHONE, startPreviewSite } from './previewSite';
+import { review } from './review';
+
+export { expect };
+
+// Importers start child processes, which inherit this loader to run TypeScript source.
+process.execArgv.push('--import', 'tsx');
+
+const DESKTOP = { viewport: { width: 1280, height: 900 }, locale: 'pt-BR', timezoneId: 'UTC' };
+
+// Chromium logs every refused request, and Paper asks for a native animation driver even in a browser.
+const NOT_OURS = /^(Failed to load resource|Animated: `useNativeDriver` is not supported)/;
+
+const isComplaint = (message) =>
+  ['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text());
+
+/** Short ways to find what a user sees. Screens under the open one stay in the page, hidden. */
+const shortcutsOf = (page) => ({
+  button: (name) => page.getByRole('button', { name, exact: true }),
+  field: (name) => page.getByRole('textbox', { name, exact: true }),
+  text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+  review: (name) => review(page, name),
+});
+
+const phoneActionsOf = (page) => ({
+  openTab: (name) => page.getByRole('tab', { name }).click(),
+  back: () => page.button('Voltar').click(),
+  goOffline: () => page.route('**/api/**', (route) => route.abort()),
+  goOnline: () => page.unroute('**/api/**'),
+});
+
+const adminActionsOf = (page) => ({
+  openArea: (name) =>
+    page.getByRole('navigation').getByRole('button', { name, exact: true }).click(),
+});
+
+/** Each journey gets the real server on a new database with the starter content. */
+export const test = base.extend({
+  site: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      const site = await startPreviewSite();
+      await use(site);
+      await site.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  server: async ({ site }, use) => {
+    const server = await startTestServer({ content: true, adminFolder: resolve('admin/dist') });
+    await site.use(server);
+    await use({ ...server, url: await server.app.listen({ host: '127.0.0.1', port: 0 }) });
+    server.app.server.closeAllConnections();
+    await server.stop();
+  },
+
+  /** A browser profile of its own whose clock starts at the server's. Its console must stay clean. */
+  openPage: async ({ browser, server }, use) => {
+    const complaints = [];
+    await use(async (options) => {
+      const context = await browser.newContext(options);
+      await context.clock.setSystemTime(server.context.clock());
+      const page = await context.newPage();
+      page.on('pageerror', (error) => complaints.push(error.stack));
+      page.on('console', (message) => isComplaint(message) && complaints.push(message.text()));
+      return Object.assign(page, shortcutsOf(page));
+    });
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    expect(complaints).toEqual([]);
+  },
+
+  /** Moves the clocks of the server and of every open page. */
+  travelTo: ({ browser, server }, use) =>
+    use(async (instant) => {
+      server.setTime(instant);
+      for (const context of browser.contexts()) await context.clock.setSystemTime(instant);
+    }),
+
+  /** A new installation. `prepare` gets its page before the app starts; `reload()` relaunches it. */
+  openPhone: ({ openPage, site }, use) =>
+    use(async ({ prepare, query = '', ...options } = {}) => {
+      const page = await openPage({ ...PHONE, ...options });
+      Object.assign(page, phoneActionsOf(page));
+      await prepare?.(page);
+      await page.goto(`${site.url}/${query}`);
+      return page;
+    }),
+
+  openAdmin: ({ openPage, server }, use) =>
+    use(async ({ signedIn = true, ...options } = {}) => {
+      const page = await openPage({ ...DESKTOP, ...options });
+      if (signedIn) {
+        const { cookie } = await server.editor();
+        await page.context().addCookies([{ ...cookie, domain: '127.0.0.1', path: '/admin' }]);
+      }
+      await page.goto(`${server.url}/admin`);
+      return Object.assign(page, adminActionsOf(page));
+    }),
+
+  phone: async ({ openPhone }, use) => use(await openPhone()),
+  admin: async ({ openAdmin }, use) => use(await openAdmin()),
+});

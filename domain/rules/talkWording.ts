@@ -1,0 +1,63 @@
+import type { Standing } from '../models/poll';
+import type { Talk, TalkStatus } from '../models/talk';
+import { addMonths, dayOf, formatDay, inBrasilia, monthName, timeOf, weekdayName } from './dates';
+import { sundayOf } from './pollCalendar';
+import { formatShortDay, votesLabel } from './pollWording';
+import { countOf, formatNumber } from './text';
+
+export const TALK_STATUS_LABELS: Record<TalkStatus, string> = {
+  unscheduled: 'Tema definido, data em breve',
+  scheduled: 'Agendada',
+  live: 'Ao vivo',
+  awaiting_recording: 'Gravação em breve',
+  recorded: 'Gravada',
+};
+
+/** "fevereiro de 2027". */
+export const monthLabel = (month: string) => `${monthName(month)} de ${month.slice(0, 4)}`;
+
+/** "19h", "9h30". */
+const hourLabel = (instant: Date) =>
+  timeOf(instant).replace(/^0/, '').replace(':00', 'h').replace(':', 'h');
+
+/** "quinta-feira, 18/02/2027, 19h (Brasília)". */
+export function brasiliaTimeLabel(startsAt: string): string {
+  const start = inBrasilia(new Date(startsAt));
+  const day = dayOf(start);
+  return `${weekdayName(day)}, ${formatDay(day)}, ${hourLabel(start)} (Brasília)`;
+}
+
+/** "18h no horário local", or null where the device's clocks agree with Brasília's. */
+export function localTimeLabel(startsAt: string): string | null {
+  const local = new Date(startsAt);
+  const brasilia = inBrasilia(local);
+  if (timeOf(local) === timeOf(brasilia)) return null;
+  const otherDay = dayOf(local) === dayOf(brasilia) ? '' : ` de ${formatShortDay(dayOf(local))}`;
+  return `${hourLabel(local)}${otherDay} no horário local`;
+}
+
+/** “A”, “B” e “C”. */
+function namesOf(standings: Standing[]): string {
+  const names = standings.map(({ theme }) => `“${theme}”`);
+  return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' e ');
+}
+
+/** Why this is the talk's theme, tie-break included. */
+export function whyThemeWon(talk: Pick<Talk, 'month' | 'decidedBy' | 'contenders'>): string {
+  const race = monthName(addMonths(talk.month, -1));
+  const [winner, ...others] = talk.contenders;
+  if (!winner?.firstWinWeek) return `Escolha da equipe: não houve tema vencedor em ${race}.`;
+
+  const wins = countOf(winner.wins, 'vitória semanal', 'vitórias semanais');
+  const tied = others.filter((other) => other.wins === winner.wins);
+  const [runnerUp] = tied;
+  if (!runnerUp) return `Teve ${wins} em ${race}, mais do que qualquer outro tema.`;
+
+  if (talk.decidedBy === 'votes') {
+    const score = `${formatNumber(winner.votes)} a ${formatNumber(runnerUp.votes)}`;
+    return `Empatou com ${namesOf(tied)} em ${wins} e ganhou no desempate por ter mais votos em ${race}: ${score}.`;
+  }
+  const level = namesOf(tied.filter(({ votes }) => votes === winner.votes));
+  const firstWin = formatShortDay(sundayOf(winner.firstWinWeek));
+  return `Empatou com ${level} em ${wins} e ${votesLabel(winner.votes)} em ${race}, e ganhou no desempate por ter vencido primeiro, em ${firstWin}.`;
+}

@@ -19,6 +19,11 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    // Only each library's native half is replaced, so its own JavaScript runs in the tests.
+    moduleNameMapper: {
+      '/ExpoFileSystem$': '<rootDir>/test/support/native/fileSystem.ts',
+    },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   })),
 };

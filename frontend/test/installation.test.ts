@@ -1,8 +1,6 @@
 import storage from '@react-native-async-storage/async-storage/jest/async-storage-mock';
 import { loadInstallationId } from '../services/installation';
 
-jest.mock('expo-crypto', () => require('node:crypto'));
-
 test('each installation makes a random ID once and keeps it', async () => {
   const id = await loadInstallationId(storage);
   expect(await loadInstallationId(storage)).toBe(id);

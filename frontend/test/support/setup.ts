@@ -1,0 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { disk } from './disk';
+import { downloads } from './native/fileSystem';
+
+jest.mock('expo-crypto', () => require('node:crypto'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+beforeEach(async () => {
+  disk.reset();
+  downloads.clear();
+  await AsyncStorage.clear();
+});

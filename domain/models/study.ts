@@ -46,12 +46,20 @@ export const lessonSchema = z.object({
   videoUrl: webUrl.nullable(),
 });
 
+export const MAX_LESSONS = 100;
+
+export const lessonsOf = <Item extends z.ZodType>(lesson: Item) =>
+  z
+    .array(lesson)
+    .min(1, 'Inclua pelo menos uma aula.')
+    .max(MAX_LESSONS, `Um curso tem no máximo ${MAX_LESSONS} aulas.`);
+
 export const courseSchema = z.object({
   id: uuid,
   title: requiredText(120),
   summary: optionalText(500),
   paid: z.boolean(),
-  lessons: z.array(lessonSchema).min(1, 'Inclua pelo menos uma aula.').max(100),
+  lessons: lessonsOf(lessonSchema),
 });
 
 export type Term = z.infer<typeof termSchema>;

@@ -1,3 +1,23 @@
+import { RESOURCE_INPUTS, RESOURCE_NAMES, type ResourceName } from '@prumo/domain/dtos/resources';
+import { z } from 'zod';
+import { scheduleDailyTalks } from '../resources/dailyTalks';
+import { createRecords } from '../resources/writeRecords';
 import type { ContentKind } from './contentKind';
 
-export const resourceContent: ContentKind[] = [];
+const undatedTalksSchema = z.array(RESOURCE_INPUTS['daily-talks'].omit({ date: true }));
+
+/** Publishes the records as they are. A daily talk comes without a date, and is given one. */
+export const contentKindOf = (name: ResourceName): ContentKind => ({
+  folder: name,
+  store: (context, records) =>
+    name === 'daily-talks'
+      ? scheduleDailyTalks(context, undatedTalksSchema.parse(records))
+      : createRecords(context, name, z.array(RESOURCE_INPUTS[name]).parse(records), {
+          published: true,
+        }),
+});
+
+// News and vacancies go stale, so none come with the product.
+export const resourceContent = RESOURCE_NAMES.filter(
+  (name) => name !== 'news' && name !== 'vacancies',
+).map(contentKindOf);

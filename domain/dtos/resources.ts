@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { optionalText, uuid, wholeNumber } from '../models/fields';
+import {
+  dailyTalkSchema,
+  holidaySchema,
+  indicatorSchema,
+  newsSchema,
+  vacancySchema,
+} from '../models/fieldwork';
+import {
+  bookSchema,
+  courseSchema,
+  lessonSchema,
+  lessonsOf,
+  questionSchema,
+  termSchema,
+  tipSchema,
+} from '../models/study';
+import { pageQuerySchema } from './page';
+
+const ID = { id: true } as const;
+const NO_RIGHT_OPTION = 'Marque uma das alternativas como correta.';
+
+const questionInputSchema = questionSchema
+  .omit(ID)
+  .extend({ correctIndex: z.int(NO_RIGHT_OPTION) })
+  .refine(({ options, correctIndex }) => correctIndex in options, {
+    path: ['correctIndex'],
+    error: NO_RIGHT_OPTION,
+  });
+
+/** A new lesson has no id; the server gives it one. */
+const courseInputSchema = courseSchema.omit(ID).extend({
+  lessons: lessonsOf(lessonSchema.partial(ID)).refine((lessons) => {
+    const ids = lessons.flatMap(({ id }) => id ?? []);
+    return new Set(ids).size === ids.length;
+  }, 'Duas aulas têm o mesmo identificador.'),
+});
+
+/** What an editor writes for each kind of plain content. */
+export const RESOURCE_INPUTS = {
+  terms: termSchema.omit(ID),
+  tips: tipSchema.omit(ID),
+  books: bookSchema.omit(ID),
+  questions: questionInputSchema,
+  courses: courseInputSchema,
+  'daily-talks': dailyTalkSchema.omit(ID),
+  news: newsSchema.omit(ID),
+  vacancies: vacancySchema.omit(ID),
+  indicators: indicatorSchema.omit(ID),
+  holidays: holidaySchema,
+};
+
+export type ResourceName = keyof typeof RESOURCE_INPUTS;
+export type ResourceInput<Name extends ResourceName> = z.infer<(typeof RESOURCE_INPUTS)[Name]>;
+
+export const RESOURCE_NAMES = z.object(RESOURCE_INPUTS).keyof().options;
+
+/** What the admin sees of a record besides its content. */
+export const recordStateSchema = z.object({
+  id: uuid,
+  published: z.boolean(),
+  revision: wholeNumber(1, 2 ** 31 - 1),
+});
+
+export const recordQuerySchema = pageQuerySchema.extend({
+  search: optionalText(200).default(''),
+  status: z.enum(['all', 'draft', 'published']).default('all'),
+});
+
+export type RecordState = z.infer<typeof recordStateSchema>;
+export type RecordQuery = z.infer<typeof recordQuerySchema>;

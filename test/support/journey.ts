@@ -27,6 +27,11 @@ const shortcutsOf = (page) => ({
 
 const phoneActionsOf = (page) => ({
   openTab: (name) => page.getByRole('tab', { name }).click(),
+  /** Opens the row of the Estudo or Mais tab whose title starts so. */
+  async openRow(tab, title) {
+    await page.openTab(tab);
+    await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  },
   back: () => page.button('Voltar').click(),
   goOffline: () => page.route('**/api/**', (route) => route.abort()),
   goOnline: () => page.unroute('**/api/**'),

@@ -5,6 +5,7 @@ import { LoadFallback, type LoadState } from '../feedback/LoadFallback';
 import { AddButton, type AddButtonProps } from '../fields/AddButton';
 import { SPACE } from '../theme/tokens';
 import { GroupHeader } from './GroupHeader';
+import { PagingBar, type PagingBarProps } from './PagingBar';
 import { Stack } from './Stack';
 import { useScrollFrame } from './useScrollFrame';
 
@@ -24,12 +25,14 @@ interface ListPageProps<Item> {
   footer?: ReactElement;
   load?: LoadState;
   add?: AddButtonProps;
+  paging?: PagingBarProps;
   ref?: Ref<FlashListRef<Item>>;
 }
 
 /** The frame of every list: one virtualised scroller whose loading, failed and empty states differ. */
 export function ListPage<Item>(props: ListPageProps<Item>) {
-  const { header, items, keyOf, renderItem, groupOf, empty, footer, load, add, ref } = props;
+  const { header, items, keyOf, renderItem, groupOf, empty, footer, load, add, paging, ref } =
+    props;
 
   function renderRow({ item, index }: { item: Item; index: number }) {
     const group = groupOf?.(item);
@@ -44,24 +47,29 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
   }
 
   return (
-    <View style={styles.page}>
-      <FlashList
-        {...useScrollFrame(load, add && ROOM_FOR_ADD_BUTTON)}
-        ref={ref}
-        data={items ?? []}
-        keyExtractor={keyOf}
-        renderItem={renderRow}
-        maintainVisibleContentPosition={NO_ANCHOR}
-        ListHeaderComponent={
-          <Stack gap="lg" style={styles.header}>
-            {header}
-          </Stack>
-        }
-        ListEmptyComponent={<LoadFallback load={load}>{empty}</LoadFallback>}
-        ListFooterComponent={footer}
-      />
-      {add && <AddButton {...add} />}
-    </View>
+    <>
+      <View style={styles.page}>
+        <FlashList
+          // Each page starts at its top.
+          key={paging?.page}
+          {...useScrollFrame(load, add && ROOM_FOR_ADD_BUTTON)}
+          ref={ref}
+          data={items ?? []}
+          keyExtractor={keyOf}
+          renderItem={renderRow}
+          maintainVisibleContentPosition={NO_ANCHOR}
+          ListHeaderComponent={
+            <Stack gap="lg" style={styles.header}>
+              {header}
+            </Stack>
+          }
+          ListEmptyComponent={<LoadFallback load={load}>{empty}</LoadFallback>}
+          ListFooterComponent={footer}
+        />
+        {add && <AddButton {...add} />}
+      </View>
+      {paging && <PagingBar {...paging} />}
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import { AppText } from '../theme/AppText';
 import { BottomBar } from './BottomBar';
 import { Row } from './Stack';
 
-interface PagingBarProps {
+export interface PagingBarProps {
   page: number;
   total: number;
   pageSize: number;

@@ -1,10 +1,47 @@
+import { dayOf, monthName, weekdayName } from '@prumo/domain/rules/dates';
+import { IconAvatar } from '@prumo/ui/cards/IconAvatar';
+import { Button, ButtonRow } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import { DailyTalkCard } from '../../components/cards/DailyTalkCard';
+import { LatestNews } from '../../components/lists/LatestNews';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useNow } from '../../hooks/useNow';
 
+function greetingAt(hour: number) {
+  if (hour < 5 || hour >= 18) return 'Boa noite!';
+  return hour < 12 ? 'Bom dia!' : 'Boa tarde!';
+}
+
+function Greeting() {
+  const now = useNow();
+  const today = dayOf(now);
+  return (
+    <PageTitle
+      title={greetingAt(now.getHours())}
+      subtitle={`Hoje é ${weekdayName(today)}, ${now.getDate()} de ${monthName(today)}.`}
+      trailing={<IconAvatar icon="account-hard-hat-outline" size={48} />}
+    />
+  );
+}
+
+/** Each card loads for itself, so one that fails blanks no other. */
 export function HomeScreen() {
+  const { navigate } = useAppNavigation();
   return (
     <Page>
-      <PageTitle title="Início" />
+      <Greeting />
+      <DailyTalkCard />
+      <ButtonRow>
+        <Button icon="plus" label="Nova auditoria" onPress={() => navigate('NewAudit')} />
+        <Button
+          variant="outlined"
+          icon="hard-hat"
+          label="Consultar CA"
+          onPress={() => navigate('CaLookup')}
+        />
+      </ButtonRow>
+      <LatestNews />
     </Page>
   );
 }

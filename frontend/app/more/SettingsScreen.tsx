@@ -1,0 +1,21 @@
+import { Page } from '@prumo/ui/layouts/Page';
+import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import { StorageUseCard } from '../../components/cards/StorageUseCard';
+import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
+
+const ABOUT: MenuRow = {
+  screen: 'Privacy',
+  icon: 'shield-lock-outline',
+  title: 'Sobre e privacidade',
+  caption: 'O que sai do aparelho e o que fica',
+};
+
+export function SettingsScreen() {
+  return (
+    <Page>
+      <PageTitle title="Configurações" subtitle="Prepare o Prumo para o seu dia de trabalho." />
+      <StorageUseCard />
+      <MenuRows rows={[ABOUT]} />
+    </Page>
+  );
+}

@@ -1,8 +1,8 @@
 import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { startTestServer } from '../../backend/test/support/testServer';
+import { adminActionsOf, phoneActionsOf, shortcutsOf } from './pageActions';
 import { PHONE, startPreviewSite } from './previewSite';
-import { review } from './review';
 
 export { expect };
 
@@ -16,31 +16,6 @@ const NOT_OURS = /^(Failed to load resource|Animated: `useNativeDriver` is not s
 
 const isComplaint = (message) =>
   ['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text());
-
-/** Short ways to find what a user sees. Screens under the open one stay in the page, hidden. */
-const shortcutsOf = (page) => ({
-  button: (name) => page.getByRole('button', { name, exact: true }),
-  field: (name) => page.getByRole('textbox', { name, exact: true }),
-  text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
-  review: (name) => review(page, name),
-});
-
-const phoneActionsOf = (page) => ({
-  openTab: (name) => page.getByRole('tab', { name }).click(),
-  /** Opens the row of the Estudo or Mais tab whose title starts so. */
-  async openRow(tab, title) {
-    await page.openTab(tab);
-    await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
-  },
-  back: () => page.button('Voltar').click(),
-  goOffline: () => page.route('**/api/**', (route) => route.abort()),
-  goOnline: () => page.unroute('**/api/**'),
-});
-
-const adminActionsOf = (page) => ({
-  openArea: (name) =>
-    page.getByRole('navigation').getByRole('button', { name, exact: true }).click(),
-});
 
 /** Each journey gets the real server on a new database with the starter content. */
 export const test = base.extend({

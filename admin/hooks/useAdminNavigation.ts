@@ -20,7 +20,7 @@ export type Routes = {
   Nr: { nrId: string };
   Checklists: undefined;
   Checklist: { id: string };
-  Records: { resource: string };
+  Records: { resource: string; status?: 'all' | 'draft' | 'published' };
   Record: { resource: string; id: string };
   CsvImport: { resource: string };
   CaRecords: undefined;

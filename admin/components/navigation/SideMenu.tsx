@@ -6,7 +6,6 @@ import { Icon } from '@prumo/ui/theme/Icon';
 import { SPACE } from '@prumo/ui/theme/tokens';
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { ScrollView, StyleSheet } from 'react-native';
-import { shallowEqual } from 'react-redux';
 import { useSignIn } from '../../hooks/useSignIn';
 import { asFailure } from '../../services/serverClient';
 import { type Area, AREAS, MENU, openArea } from './areas';
@@ -15,14 +14,16 @@ import { MenuItem } from './MenuItem';
 export function SideMenu({ state, navigation }: DrawerContentComponentProps) {
   const { login, signOut } = useSignIn();
   const toast = useToast();
-  const opened = state.routes[0]?.state?.routes[1] ?? AREAS.home.page;
+  const opened = (state.routes[0]?.state?.routes[1] ?? AREAS.home.page) as Area['page'];
 
   const item = (area: Area) => (
     <MenuItem
       key={area.label}
       label={area.label}
       icon={area.icon}
-      current={area.page.name === opened.name && shallowEqual(area.page.params, opened.params)}
+      current={
+        area.page.name === opened.name && area.page.params?.resource === opened.params?.resource
+      }
       onPress={() => navigation.dispatch(openArea(area))}
     />
   );

@@ -1,9 +1,9 @@
-import { type EditorTask, editorTaskSchema } from '@prumo/domain/dtos/editorTask';
+import { editorTaskSchema } from '@prumo/domain/dtos/editorTask';
 import { z } from 'zod';
-import type { Context } from '../../services/context';
+import { findDailyTalkTasks } from '../../services/resources/dailyTalks';
 import type { Controller } from '../controller';
 
-const TASK_FINDERS: ((context: Context) => Promise<EditorTask[]>)[] = [];
+const TASK_FINDERS = [findDailyTalkTasks];
 
 export const tasksController: Controller = async (app, { context }) => {
   const schema = { summary: 'What needs doing', response: { 200: z.array(editorTaskSchema) } };

@@ -140,6 +140,61 @@ CREATE TABLE "tips" (
 	"body" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "poll_options" (
+	"poll_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" integer NOT NULL,
+	"theme_id" uuid NOT NULL,
+	"theme" text NOT NULL,
+	"description" text NOT NULL,
+	"votes" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "poll_options_poll_id_id_pk" PRIMARY KEY("poll_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "polls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"week_start" date NOT NULL,
+	"talk_month" text NOT NULL,
+	"settled" boolean DEFAULT false NOT NULL,
+	"winner_option_id" uuid,
+	"revision" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "polls_weekStart_unique" UNIQUE("week_start")
+);
+--> statement-breakpoint
+CREATE TABLE "talks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"month" text NOT NULL,
+	"theme" text NOT NULL,
+	"decided_by" text NOT NULL,
+	"contenders" jsonb NOT NULL,
+	"speaker" text NOT NULL,
+	"credentials" text NOT NULL,
+	"starts_at" timestamp with time zone,
+	"duration_minutes" integer NOT NULL,
+	"stream_url" text,
+	"recording_url" text,
+	"revision" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "talks_month_unique" UNIQUE("month")
+);
+--> statement-breakpoint
+CREATE TABLE "themes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"key" text NOT NULL,
+	"name" text NOT NULL,
+	"description" text NOT NULL,
+	CONSTRAINT "themes_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
+CREATE TABLE "votes" (
+	"poll_id" uuid NOT NULL,
+	"installation_id" uuid NOT NULL,
+	"option_id" uuid NOT NULL,
+	CONSTRAINT "votes_poll_id_installation_id_pk" PRIMARY KEY("poll_id","installation_id")
+);
+--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_login_editors_login_fk" FOREIGN KEY ("login") REFERENCES "public"."editors"("login") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_theme_id_themes_id_fk" FOREIGN KEY ("theme_id") REFERENCES "public"."themes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_option" FOREIGN KEY ("poll_id","option_id") REFERENCES "public"."poll_options"("poll_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "news_order" ON "news" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "vacancies_order" ON "vacancies" USING btree ("posted_at","id");

@@ -1,5 +1,24 @@
-import type { HtmlViewProps } from '@prumo/frontend/services/htmlView';
+import { htmlDocument, type HtmlViewProps } from '@prumo/frontend/services/htmlView';
+import { useImperativeHandle, useLayoutEffect, useMemo, useRef } from 'react';
 
-export function BrowserHtmlView({ html }: HtmlViewProps) {
-  return <iframe title="Texto" sandbox="" srcDoc={html} />;
+const SEND = "(text) => parent.postMessage(text, '*')";
+const FILL = { flex: 1, minHeight: 0, border: 0 };
+
+/** The phone's WebView, as a frame with no access to the app's page or storage. */
+export function BrowserHtmlView({ label, page, onMessage, ref }: HtmlViewProps) {
+  const frame = useRef<HTMLIFrameElement>(null);
+  const html = useMemo(() => htmlDocument(page, SEND), [page]);
+  useImperativeHandle(ref, () => ({
+    postMessage: (text) => frame.current?.contentWindow?.postMessage(text, '*'),
+  }));
+
+  useLayoutEffect(() => {
+    function receive({ source, data }: MessageEvent<string>) {
+      if (source === frame.current?.contentWindow) onMessage(data);
+    }
+    addEventListener('message', receive);
+    return () => removeEventListener('message', receive);
+  }, [onMessage]);
+
+  return <iframe ref={frame} title={label} sandbox="allow-scripts" srcDoc={html} style={FILL} />;
 }

@@ -1,1 +1,4 @@
-export const useUnreadAlertCount = () => 0;
+import { useAppSelector } from '../useAppStore';
+
+export const useUnreadAlertCount = () =>
+  useAppSelector(({ nrs }) => nrs.alerts.filter(({ read }) => !read).length);

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { uuid } from '../models/fields';
 import { pollSchema } from '../models/poll';
 
-export const voteSchema = z.object({ installationId: uuid, optionId: uuid });
+// In lower case, as PostgreSQL writes them, so that ids can be compared as text.
+export const comparableId = uuid.toLowerCase();
+
+export const voteSchema = z.object({ installationId: comparableId, optionId: comparableId });
 
 /** The 409. `optionId` is the choice that was counted. */
 export const alreadyVotedSchema = z.object({

@@ -32,3 +32,12 @@ export const weeksLeftInRace = (month: string, now: Date) =>
   weeksOfRace(month).filter((week) => week >= weekAt(now));
 
 export const lastSundayOf = (month: string) => addDays(mondayOf(`${addMonths(month, 1)}-01`), -1);
+
+/** The month of the talk whose theme that week helps to choose. */
+export const talkMonthOf = (weekStart: string) => addMonths(raceMonthOf(weekStart), 1);
+
+/** The months not yet over whose race has ended without giving them a talk. */
+export function monthsLeftToEditor(talks: { month: string }[], now: Date): string[] {
+  const decided = new Set([raceMonthAt(now), monthOf(brasiliaDayOf(now))]);
+  return [...decided].filter((month) => !talks.some((talk) => talk.month === month));
+}

@@ -1,6 +1,16 @@
 import type { Standing } from '../models/poll';
 import type { Talk, TalkStatus } from '../models/talk';
-import { addMonths, dayOf, formatDay, inBrasilia, monthName, timeOf, weekdayName } from './dates';
+import {
+  addMonths,
+  brasiliaDayOf,
+  dayOf,
+  formatDay,
+  inBrasilia,
+  monthName,
+  monthOf,
+  timeOf,
+  weekdayName,
+} from './dates';
 import { sundayOf } from './pollCalendar';
 import { formatShortDay, votesLabel } from './pollWording';
 import { countOf, formatNumber } from './text';
@@ -36,10 +46,24 @@ export function localTimeLabel(startsAt: string): string | null {
   return `${hourLabel(local)}${otherDay} no horário local`;
 }
 
-/** “A”, “B” e “C”. */
-function namesOf(standings: Standing[]): string {
-  const names = standings.map(({ theme }) => `“${theme}”`);
-  return [names.slice(0, -1).join(', '), ...names.slice(-1)].filter(Boolean).join(' e ');
+/** "a, b e c". */
+const listOf = (items: string[]) =>
+  [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' e ');
+
+const namesOf = (standings: Standing[]) => listOf(standings.map(({ theme }) => `“${theme}”`));
+
+/** What an editor still has to fill in, as "sem palestrante e sem data". Empty when nothing is. */
+export function whatTalkLacks(talk: Talk, now: Date): string {
+  const { status, speaker, link, month } = talk;
+  const neverHeld = status === 'unscheduled' && month < monthOf(brasiliaDayOf(now));
+  if (neverHeld) return '';
+  const gaps = [
+    !speaker && 'sem palestrante',
+    status === 'unscheduled' && 'sem data',
+    (status === 'scheduled' || status === 'live') && !link && 'sem link de transmissão',
+    status === 'awaiting_recording' && 'sem gravação',
+  ];
+  return listOf(gaps.filter((gap) => gap !== false));
 }
 
 /** Why this is the talk's theme, tie-break included. */

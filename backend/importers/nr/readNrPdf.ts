@@ -25,7 +25,10 @@ export interface NrDocument {
   markup: string;
 }
 
-/** Reads one of the Ministry's NR PDFs. Any other file throws a `Refusal` that says why. */
+/**
+ * Reads one of the Ministry's NR PDFs. Any other file throws a `Refusal` that says why.
+ * pdf/ finds what each page paints, layout/ and tables/ sort it into blocks, and markup/ writes them.
+ */
 export async function readNrPdf(bytes: Uint8Array): Promise<NrDocument> {
   if (bytes.length > NR_PDF_MAX_BYTES) {
     throw new Refusal('too_large', 'O PDF passa do limite de 30 MB.');

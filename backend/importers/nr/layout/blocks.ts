@@ -32,11 +32,13 @@ export interface Cell {
   right: number;
 }
 
+/** A merged cell fills each slot that it covers. A slot that the page leaves unused is null. */
+export type Row = (Cell | null)[];
+
 export interface Table extends Box {
   kind: 'table';
   page: number;
-  /** A merged cell fills each slot that it covers. A slot that the page leaves unused is null. */
-  slots: (Cell | null)[][];
+  slots: Row[];
 }
 
 export interface Paragraph {
@@ -50,6 +52,8 @@ export type PageBlock = Line | Figure | Table;
 export type Block = Paragraph | Figure | Table;
 
 export const isLine = (block: PageBlock): block is Line => block.kind === 'line';
+
+export const cellsOf = (row: Row = []) => [...new Set(row)].filter((cell) => cell !== null);
 
 export const cellText = (cell: Cell | null | undefined) =>
   (cell?.content ?? []).map((block) => (isLine(block) ? block.text : '□')).join(' ');

@@ -10,7 +10,7 @@ import {
 import type { Page } from '../pdf/readPages';
 import { paragraphOf } from '../pdf/tags';
 import { type Figure, isLine, type PageBlock } from './blocks';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { hasInk, readLines } from './lines';
 import { joinSpans } from './spans';
 
@@ -55,15 +55,16 @@ export function readFigure(box: Box, glyphs: Glyph[], page: Page): Figure {
   return { ...box, kind: 'figure', page: page.number, labels };
 }
 
-/** A fraction is typed as one line over another, and loses its bar as text: it gets a pointer. */
+const isFraction = (above: string, below: string) =>
+  /= ?[—_]{3}/.test(above) ||
+  (/[=+]/.test(above) && /\p{L}/u.test(below) && !/[=:]|\p{L}{3}/u.test(below));
+
+/** A fraction is typed as one line over another, and loses its shape as text: it gets a pointer. */
 export function pointToFractions(blocks: readonly PageBlock[]): PageBlock[] {
   return blocks.flatMap((block, index): PageBlock[] => {
     const above = blocks[index - 1];
-    const underFormula =
-      above && isLine(above) && /[=+]/.test(above.text) && above.page === block.page;
-    const isDivisor =
-      isLine(block) && !/[=:]|\p{L}{3}/u.test(block.text) && /\p{L}/u.test(block.text);
-    if (!underFormula || !isDivisor) return [block];
-    return [block, { ...enclose([above, block]), kind: 'figure', page: block.page, labels: [] }];
+    return above && isLine(above) && isLine(block) && isFraction(above.text, block.text)
+      ? [block, { ...enclose([block]), kind: 'figure', page: block.page, labels: [] }]
+      : [block];
   });
 }

@@ -3,7 +3,7 @@ import { enclose } from '../pdf/geometry';
 import type { Page } from '../pdf/readPages';
 import { paragraphOf } from '../pdf/tags';
 import type { Line, Phrase } from './blocks';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { append, joinSpans, type Span, textOf } from './spans';
 
 // Distances, in font sizes.

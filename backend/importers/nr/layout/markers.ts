@@ -19,7 +19,7 @@ const ITEM_NUMBER =
 const ROMAN = '(?=[IVXL])(?:XL|L?X{0,3})(?:IX|IV|V?I{0,3})';
 
 export const ALINEA = /^([a-z])\1?((\.?\d{1,2})*\s?\)|(\.\d{1,2})+ [-–] )/;
-export const INCISO = new RegExp(`^${ROMAN}(?:\\.(?!\\d)|\\)| ?[-–] )`);
+export const INCISO = new RegExp(`^${ROMAN}(?: ?\\.(?!\\d|[A-Z]\\.)|\\)| ?[-–] )`);
 export const BULLET = /^[-–•●▪■➢✓] ?\p{L}/u;
 
 /** The number that a text starts with, if it has the form of an item's. */

@@ -1,5 +1,5 @@
 import { type Block, isLine, type Line, type PageBlock, type Paragraph } from './blocks';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { awaitsMore, endsSentence, readItemNumber, startsWithMarker } from './markers';
 import { append, isWholly, textOf } from './spans';
 
@@ -17,22 +17,37 @@ const sharesTag = (line: Line, next: Line) =>
     ? line.paragraphTag === next.paragraphTag
     : undefined;
 
-function continues(line: Line, next: Line, margin: number): boolean {
-  const tagged = sharesTag(line, next);
-  const finished = endsSentence(line.text);
+const isDashed = ({ text }: Line | Paragraph) => /^[-–] /.test(text);
+
+/** A word too long for its cell is cut anywhere, with no space after it: "12" over "0". */
+const isCut = (line: Line, next: Line, margin: number) =>
+  sharesTag(line, next) === true &&
+  !line.endsInSpace &&
+  !line.text.includes(' ') &&
+  line.right + line.size > margin;
+
+/** Whether a line that starts like an item or a list entry only carries on the line before. */
+function wrapsToMarker(line: Line, next: Line, full: boolean): boolean {
+  const [tagged, finished] = [sharesTag(line, next), endsSentence(line.text)];
+  // A cross-reference that wraps to the start of a line is not bold, and cuts a sentence.
+  const { bold = false, depth = 0 } = readItemNumber(next) ?? {};
+  const readsOn = depth > 1 && /^\S+ \p{Ll}/u.test(next.text);
+  if (depth > 0 && awaitsMore(line.text) && (readsOn || !bold)) return true;
+  if (readsOn && full && !bold && !/[.:;]$/.test(line.text)) return true;
+  if (tagged) return full && !(finished && (bold || /;( e| ou)?$/.test(line.text)));
+  return full && !bold && !finished && tagged === undefined;
+}
+
+function continues(paragraph: Paragraph, line: Line, next: Line, margin: number): boolean {
+  const [tagged, finished] = [sharesTag(line, next), endsSentence(line.text)];
   const full = isFull(line, next, margin);
   const apart = line.page === next.page && next.top - line.bottom > line.size * LINE_GAP;
-  if ((apart && !tagged) || RANGE.test(line.text)) return false;
+  if ((apart && (!tagged || finished)) || RANGE.test(line.text)) return false;
+  // "Previdência Social - CTPS" may wrap before its dash.
+  if (full && !finished && isDashed(next) && !isDashed(paragraph)) return true;
+  if (startsWithMarker(next)) return wrapsToMarker(line, next, full);
+  if (awaitsMore(line.text) && /^\p{Ll}{2}/u.test(next.text)) return true;
 
-  if (startsWithMarker(next)) {
-    // A cross-reference that wraps to the start of a line is not bold, and cuts a sentence.
-    const { bold = false, depth = 0 } = readItemNumber(next) ?? {};
-    const readsOn = depth > 1 && /^\S+ \p{Ll}/u.test(next.text);
-    if (depth > 0 && awaitsMore(line.text) && (readsOn || !bold)) return true;
-    if (readsOn && full && !bold && !/[.:;]$/.test(line.text)) return true;
-    if (tagged) return full && !(finished && (bold || /;( e| ou)?$/.test(line.text)));
-    return full && !bold && !finished && tagged === undefined;
-  }
   const midSentence = awaitsMore(line.text) || (!finished && /^\p{Ll}/u.test(next.text));
   if (tagged !== undefined) return tagged ? full || midSentence : full && midSentence;
   if (isWholly('bold', line.spans) !== isWholly('bold', next.spans)) return full && midSentence;
@@ -43,13 +58,8 @@ function continues(line: Line, next: Line, margin: number): boolean {
 
 function separator(line: Line, next: Line, margin: number): string {
   // The Ministry does not hyphenate, so a hyphen at the end of a line belongs to the word.
-  if (/\p{L}-$/u.test(line.text) || (/\S[-/]$/.test(line.text) && !line.endsInSpace)) return '';
-  const wordIsCut =
-    sharesTag(line, next) &&
-    !line.endsInSpace &&
-    !line.text.includes(' ') &&
-    line.right + line.size > margin;
-  return wordIsCut ? '' : ' ';
+  const hyphenated = /\p{L}-$/u.test(line.text) || (/\S[-/]$/.test(line.text) && !line.endsInSpace);
+  return hyphenated || isCut(line, next, margin) ? '' : ' ';
 }
 
 /** Joins wrapped lines, across pages too. `marginOf` gives the x at which a line had to wrap. */
@@ -60,7 +70,7 @@ export function joinLines(blocks: readonly PageBlock[], marginOf: (line: Line) =
     const last = open?.kind === 'paragraph' ? open.lines.at(-1) : undefined;
     if (!isLine(block)) {
       joined.push(block);
-    } else if (open?.kind === 'paragraph' && last && continues(last, block, marginOf(last))) {
+    } else if (open?.kind === 'paragraph' && last && continues(open, last, block, marginOf(last))) {
       extend(open, block, separator(last, block, marginOf(last)));
     } else {
       joined.push(extend({ kind: 'paragraph', text: '', spans: [], lines: [] }, block, ''));

@@ -1,6 +1,6 @@
 import type { Drawing, Glyph, Shape } from '../pdf/drawing';
 import { holdsMiddleOf } from '../pdf/geometry';
-import { groupBy } from './groupBy';
+import { groupBy } from '../groupBy';
 import { hasInk } from './lines';
 
 /**

@@ -11,7 +11,7 @@ const DIVISION = new RegExp(
 const GLOSSARY = new RegExp(`^Glossário${OF_THE_NR}:?$`, 'i');
 const CONTENTS = /^(Sumário|Índice):?$/i;
 const SENTENCE =
-  /^([OA]s?|É|São|Est[ea]s?|Para|N[oa]s?|Tod[oa]s?) |\b(deve|pode|ser[áã]|aplicam?-se|consideram?-se)|[:;]$/i;
+  /^([OA]s?|É|São|Est[ea]s?|Para|N[oa]s?|Tod[oa]s?|Cabe|Ficam?|\S+-se) |\b(deve|pode|ser[áã]|aplicam?-se|consideram?-se)|[:;]$/i;
 /** Who changed a passage and when: "(Alterado pela Portaria…)". */
 const AMENDMENT_NOTE = / ?\((?=[^()]*(Portaria|Vigência|vigor|Vide |Retifica))/i;
 

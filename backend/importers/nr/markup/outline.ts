@@ -1,5 +1,5 @@
 import type { Block, Figure, Paragraph, Table } from '../layout/blocks';
-import { type ItemNumber, readItemNumber } from '../layout/markers';
+import { readItemNumber } from '../layout/markers';
 import { isWholly, joinSpans, sliceSpans, type Span } from '../layout/spans';
 import {
   type Division,

@@ -4,7 +4,11 @@ import { referenceOf } from './anchors';
 const TITLE = 'Título';
 const PREAMBLE = 'Preâmbulo';
 const INLINE_TAG = /^(strong|em|b|i|del|sup|sub|a|span)$/;
+/** The list of portarias, a SUMÁRIO and a figure's page number say nothing of their own. */
+const UNCOMPARED = ['history', 'contents', 'figure'];
 const STRIKE_MARK = '\u0336';
+/** "35.7.", "35.7 -" and "35.7" are one number. */
+const LABEL_END = /(?<=^[\d.]*\d)(\.-?|-)(?![\d.])/;
 
 /** Evens out what typing and layout vary: spaces, dashes, quotes and the ways to write "nº". */
 const normalize = (text: string) =>
@@ -59,7 +63,7 @@ export function readWording(markup: string): Map<string, string> {
       if (name === 'td' || name === 'th') write('|');
       if (name === 'sup') write('^');
       if (className === 'figure') write('[figura]');
-      open.push({ name, ignored: className === 'history' || className === 'figure' });
+      open.push({ name, ignored: UNCOMPARED.includes(className ?? '') });
     },
     onCloseTag(name) {
       open.pop();
@@ -68,7 +72,7 @@ export function readWording(markup: string): Map<string, string> {
   });
 
   const wording = [...runsByReference].map(
-    ([key, runs]) => [key, runs.map(comparable).join('')] as const,
+    ([key, runs]) => [key, runs.map(comparable).join('').replace(LABEL_END, '')] as const,
   );
   return new Map(wording.filter(([, text]) => text !== ''));
 }

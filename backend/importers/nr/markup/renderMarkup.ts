@@ -21,13 +21,9 @@ export function renderMarkup({ number, titleLines, notes, history, body }: Heade
     ),
   );
   const marginOf = pageMargins(blocks);
+  const title = titleLines.map(({ spans }) => spans);
   return [
-    `<h1>${renderTitle(
-      joinSpans(
-        titleLines.map(({ spans }) => spans),
-        ' ',
-      ),
-    )}</h1>`,
+    `<h1>${renderTitle(joinSpans(title, ' '))}</h1>`,
     ...renderEntries(outline(joinLines(notes, marginOf), number)),
     ...history.map(({ spans }) => renderParagraph(spans, 'history')),
     ...renderEntries(outline(joinLines(blocks, marginOf), number)),

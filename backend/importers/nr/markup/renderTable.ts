@@ -1,4 +1,4 @@
-import { type Cell, isLine, type Table } from '../layout/blocks';
+import { type Cell, isLine, type Row, type Table } from '../layout/blocks';
 import { joinLines } from '../layout/paragraphs';
 import { renderFigure, renderSpans } from './renderText';
 
@@ -14,7 +14,7 @@ function renderContent({ content, right }: Cell): string {
     .join('<br />\n');
 }
 
-const isBoldRow = (row: (Cell | null)[]) =>
+const isBoldRow = (row: Row) =>
   row
     .flatMap((cell) => cell?.content ?? [])
     .every((block) => isLine(block) && block.spans.some(({ bold }) => bold));

@@ -1,3 +1,4 @@
+import { groupBy } from '../groupBy';
 import type { Drawing, Glyph, Shape } from './drawing';
 import { enclose, heightOf, middleX, middleY, touches, widthOf } from './geometry';
 
@@ -31,8 +32,15 @@ export function markStrikes({ glyphs, shapes }: Drawing) {
   const rules = shapes.filter(
     (shape) => shape.kind === 'rule' && Math.max(widthOf(shape), heightOf(shape)) >= 2,
   );
+  // A table has thousands of rules, so each is tried only on the lines that it touches.
+  const lines = [...groupBy(glyphs, ({ baseline }) => baseline).values()].map((letters) => ({
+    letters,
+    box: enclose(letters),
+  }));
   for (const rule of rules) {
-    const crossed = glyphs.filter((glyph) => crosses(rule, glyph));
+    const crossed = lines
+      .filter(({ box }) => touches(box, rule))
+      .flatMap(({ letters }) => letters.filter((glyph) => crosses(rule, glyph)));
     if (crossed.length === 0 || isBorder(rule, crossed, rules)) continue;
     for (const glyph of crossed) glyph.struck = true;
   }

@@ -1,4 +1,4 @@
-import type { Cell } from '../layout/blocks';
+import type { Cell, Row } from '../layout/blocks';
 
 /** Cells may overlap by this many points and still be in different columns. */
 const EDGE_SLACK = 2;
@@ -15,7 +15,7 @@ export function findColumns(cells: readonly Cell[]): number[] {
 }
 
 /** Puts each row's cells in the columns that they cover. No cell is ever left out. */
-export function placeInColumns(rows: readonly Cell[][], columns: number[]): (Cell | null)[][] {
+export function placeInColumns(rows: readonly Cell[][], columns: number[]): Row[] {
   return rows.map((cells) => {
     const slots = columns.map(
       (x) => cells.find(({ left, right }) => left <= x && x <= right) ?? null,

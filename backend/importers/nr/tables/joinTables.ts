@@ -1,15 +1,19 @@
-import { type Cell, cellText, type PageBlock, type Table } from '../layout/blocks';
+import {
+  type Cell,
+  cellsOf,
+  cellText,
+  type PageBlock,
+  type Row,
+  type Table,
+} from '../layout/blocks';
 import { awaitsMore } from '../layout/markers';
 import { isFrame } from '../pdf/tags';
 import { findColumns, placeInColumns } from './columns';
-
-type Row = (Cell | null)[];
 
 /** In points. */
 const SAME_EDGE = 6;
 
 const near = (a: number, b: number) => Math.abs(a - b) < SAME_EDGE;
-const cellsOf = (row: Row = []) => [...new Set(row)].filter((cell) => cell !== null);
 const rowText = (row?: Row) => cellsOf(row).map(cellText).join('|');
 const cellOver = (cell: Cell, rowAbove: Row | undefined) =>
   cellsOf(rowAbove).find(({ left, right }) => near(left, cell.left) && near(right, cell.right));

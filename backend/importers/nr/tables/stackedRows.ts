@@ -1,4 +1,4 @@
-import { type Cell, isLine, type Line, type Table } from '../layout/blocks';
+import { type Cell, cellsOf, isLine, type Line, type Table } from '../layout/blocks';
 import { type Box, distinctPositions, middleY } from '../pdf/geometry';
 
 const FEWEST_STACKED = 3;
@@ -23,23 +23,49 @@ function listsValues(cell: Cell): boolean {
   return values.length > texts.length / 2 && !texts.some((text) => /(^| )a$|^a /.test(text));
 }
 
-/** The heights at which two or more of the cells begin a row; none, if they are not lists. */
-function sharedLevels(cells: Cell[]): number[] {
-  const stacks = cells.filter((cell) => rowStarts(cell).length >= FEWEST_STACKED);
+/** Each cell that is split, with its content for each new row. */
+type Split = Map<Cell, Cell['content'][]>;
+
+/** Lists that end in as many numbers each pair in order, even where one has slipped by a line. */
+function splitInOrder(stacks: Cell[]): Split | null {
+  const counts = stacks
+    .map(linesOf)
+    .map((lines) => lines.length - 1 - lines.findLastIndex(({ text }) => !/\d$/.test(text)));
+  if (new Set(counts).size > 1 || Math.min(...counts) < FEWEST_STACKED) return null;
+  const length = Math.max(...stacks.map(({ content }) => content.length));
+  const parts = ({ content }: Cell) => [
+    ...Array.from({ length: length - content.length }, () => []),
+    ...content.map((block) => [block]),
+  ];
+  return new Map(stacks.map((cell) => [cell, parts(cell)]));
+}
+
+/** Cuts the cells at each height where two or more of the lists begin a row. */
+function splitByLevel(stacks: Cell[], cells: Cell[]): Split | null {
   const starts = stacks.flatMap(rowStarts);
   const levels = levelsOf(starts);
   const shared = levels.filter((level) => starts.filter((line) => isAt(line, level)).length > 1);
-  // Lists that end at different heights have slipped in the original, and would pair wrongly.
-  const endTogether =
-    levelsOf(stacks.flatMap((cell) => linesOf(cell).slice(-1))).length < stacks.length;
-  const lineUp = shared.length >= Math.max(FEWEST_STACKED, levels.length / 2);
-  return lineUp && endTogether && stacks.some(listsValues) ? shared : [];
+  if (shared.length < Math.max(FEWEST_STACKED, levels.length / 2)) return null;
+  const rowOf = (block: Box) =>
+    Math.max(
+      shared.findLastIndex((level) => middleY(block) >= level - SAME_LEVEL),
+      0,
+    );
+  const parts = ({ content }: Cell) =>
+    shared.map((_, at) => content.filter((block) => rowOf(block) === at));
+  const listed = cells.filter((cell) =>
+    rowStarts(cell).some((line) => shared.some((level) => isAt(line, level))),
+  );
+  return new Map(listed.map((cell) => [cell, parts(cell)]));
 }
 
-const between = (cell: Cell, from: number, to: number): Cell => ({
-  ...cell,
-  content: cell.content.filter((block) => middleY(block) >= from && middleY(block) < to),
-});
+function splitCells(cells: Cell[]): Split | null {
+  const stacks = cells.filter((cell) => rowStarts(cell).length >= FEWEST_STACKED);
+  if (stacks.length < 2 || !stacks.some(listsValues)) return null;
+  const endTogether =
+    levelsOf(stacks.flatMap((cell) => linesOf(cell).slice(-1))).length < stacks.length;
+  return endTogether ? splitByLevel(stacks, cells) : splitInOrder(stacks);
+}
 
 /**
  * Some tables are one tall row whose cells list their values side by side (85 dB beside 8 hours).
@@ -48,19 +74,12 @@ const between = (cell: Cell, from: number, to: number): Cell => ({
 export function splitStackedRows(table: Table): Table {
   const slots = table.slots.flatMap((row, index) => {
     const neighbours = [...(table.slots[index - 1] ?? []), ...(table.slots[index + 1] ?? [])];
-    const own = [...new Set(row)]
-      .filter((cell) => cell !== null)
-      .filter((cell) => !neighbours.includes(cell));
-    const levels = sharedLevels(own);
-    if (levels.length === 0) return [row];
-
-    const listed = own.filter((cell) =>
-      rowStarts(cell).some((line) => levels.some((level) => isAt(line, level))),
-    );
-    return levels.map((level, at) => {
-      const [from, to] = [at === 0 ? -Infinity : level, levels[at + 1] ?? Infinity];
+    const split = splitCells(cellsOf(row).filter((cell) => !neighbours.includes(cell)));
+    if (!split) return [row];
+    const [newRows = []] = split.values();
+    return newRows.map((_, at) => {
       const parts = new Map(
-        listed.map((cell) => [cell, between(cell, from - SAME_LEVEL, to - SAME_LEVEL)]),
+        [...split].map(([cell, contents]) => [cell, { ...cell, content: contents[at] ?? [] }]),
       );
       return row.map((cell) => (cell && parts.get(cell)) ?? cell);
     });

@@ -19,7 +19,7 @@ import {
 import { pageQuerySchema } from './page';
 
 const ID = { id: true } as const;
-const NO_RIGHT_OPTION = 'Marque uma das alternativas como correta.';
+export const NO_RIGHT_OPTION = 'Marque uma das alternativas como correta.';
 
 const questionInputSchema = questionSchema
   .omit(ID)
@@ -63,10 +63,19 @@ export const recordStateSchema = z.object({
   revision: wholeNumber(1, 2 ** 31 - 1),
 });
 
+export const recordStatusSchema = z.enum(['all', 'draft', 'published']);
+
 export const recordQuerySchema = pageQuerySchema.extend({
   search: optionalText(200).default(''),
-  status: z.enum(['all', 'draft', 'published']).default('all'),
+  status: recordStatusSchema.default('all'),
 });
 
+/** The drafts that a search finds, and how many of them the editor agreed to publish. */
+export const draftBatchSchema = recordQuerySchema
+  .pick({ search: true })
+  .extend({ count: z.int().positive() });
+
+export type DraftBatch = z.infer<typeof draftBatchSchema>;
+export type RecordStatus = z.infer<typeof recordStatusSchema>;
 export type RecordState = z.infer<typeof recordStateSchema>;
 export type RecordQuery = z.infer<typeof recordQuerySchema>;

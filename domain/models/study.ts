@@ -24,6 +24,14 @@ export const bookSchema = z.object({
   coverUrl: webUrl.nullable(),
 });
 
+export const MIN_OPTIONS = 4;
+export const MAX_OPTIONS = 5;
+
+export function optionsOf<Item extends z.ZodType>(option: Item) {
+  const message = `Informe ${MIN_OPTIONS} ou ${MAX_OPTIONS} alternativas.`;
+  return z.array(option).min(MIN_OPTIONS, message).max(MAX_OPTIONS, message);
+}
+
 export const questionSchema = z.object({
   id: uuid,
   board: requiredText(80),
@@ -31,11 +39,8 @@ export const questionSchema = z.object({
   year: wholeNumber(1970, 2199),
   topic: requiredText(80),
   stem: requiredText(6000),
-  options: z
-    .array(requiredText(1500))
-    .min(4, 'Informe 4 ou 5 alternativas.')
-    .max(5, 'Informe 4 ou 5 alternativas.'),
-  correctIndex: wholeNumber(0, 4),
+  options: optionsOf(requiredText(1500)),
+  correctIndex: wholeNumber(0, MAX_OPTIONS - 1),
   explanation: optionalText(4000),
 });
 

@@ -1,5 +1,6 @@
 import { pageOf } from '@prumo/domain/dtos/page';
 import {
+  draftBatchSchema,
   recordQuerySchema,
   recordStateSchema,
   RESOURCE_INPUTS,
@@ -7,8 +8,16 @@ import {
 } from '@prumo/domain/dtos/resources';
 import { z } from 'zod';
 import { readRecord, searchRecords } from '../../services/resources/readRecords';
-import { createRecords, deleteRecord, updateRecord } from '../../services/resources/writeRecords';
+import {
+  createRecords,
+  deleteRecord,
+  publishDrafts,
+  updateRecord,
+} from '../../services/resources/writeRecords';
 import type { Controller } from '../controller';
+
+// Holds the largest valid course: 100 lessons of 20,000 characters, at 3 bytes each.
+const RECORD_BYTES = 8 * 1024 * 1024;
 
 const params = recordStateSchema.pick({ id: true });
 const newState = z.object({ published: z.boolean().default(false) });
@@ -40,6 +49,7 @@ export const adminResourcesController: Controller = async (app, { context }) => 
     app.post(
       `/${name}`,
       {
+        bodyLimit: RECORD_BYTES,
         schema: {
           summary: `Add to the ${name}`,
           body: z.intersection(input, newState),
@@ -55,6 +65,7 @@ export const adminResourcesController: Controller = async (app, { context }) => 
     app.put(
       `/${name}/:id`,
       {
+        bodyLimit: RECORD_BYTES,
         schema: {
           summary: `Change one of the ${name}, unless its revision has moved on`,
           params,
@@ -63,6 +74,20 @@ export const adminResourcesController: Controller = async (app, { context }) => 
         },
       },
       ({ params: { id }, body }) => updateRecord(context, name, body, { ...body, id }),
+    );
+
+    app.post(
+      `/${name}/publish`,
+      {
+        schema: {
+          summary: `Publish the draft ${name} that a search finds`,
+          body: draftBatchSchema,
+        },
+      },
+      async ({ body }, reply) => {
+        await publishDrafts(context, name, body);
+        return reply.code(204).send();
+      },
     );
 
     app.delete(

@@ -1,24 +1,26 @@
 import type { EditorTask } from '@prumo/domain/dtos/editorTask';
 import type { ResourceInput } from '@prumo/domain/dtos/resources';
 import { addDays, brasiliaDayOf, formatDay } from '@prumo/domain/rules/dates';
-import { and, between, gte, lte, max, sql } from 'drizzle-orm';
+import { and, between, lte, max, sql } from 'drizzle-orm';
 import { dailyTalks } from '../../data/tables/fieldwork';
 import type { Context } from '../context';
 import { isPublished } from './readRecords';
 
 const WEEK_DAYS = 7;
 
-/** The coming week's talks, from the one that is current anywhere in Brazil. */
-export function listCurrentDailyTalks({ db, clock }: Context) {
-  const today = brasiliaDayOf(clock());
-  // After midnight in Brasília, it is still yesterday in Manaus and Rio Branco.
-  const yesterday = addDays(today, -1);
-  const latest = db
+const lastDateUpTo = ({ db }: Context, day: string) =>
+  db
     .select({ date: max(dailyTalks.date) })
     .from(dailyTalks)
-    .where(and(isPublished('daily-talks'), lte(dailyTalks.date, yesterday)));
-  const first = sql`coalesce(${latest}, ${today})`;
-  return db
+    .where(and(isPublished('daily-talks'), lte(dailyTalks.date, day)));
+
+/** The coming week's talks, from the one that is current anywhere in Brazil. */
+export function listCurrentDailyTalks(context: Context) {
+  const today = brasiliaDayOf(context.clock());
+  // After midnight in Brasília, it is still yesterday in Manaus and Rio Branco.
+  const yesterday = addDays(today, -1);
+  const first = sql`coalesce(${lastDateUpTo(context, yesterday)}, ${today})`;
+  return context.db
     .select()
     .from(dailyTalks)
     .where(
@@ -46,16 +48,15 @@ export async function scheduleDailyTalks(
   }
 }
 
-export async function findDailyTalkTasks({ db, clock }: Context): Promise<EditorTask[]> {
-  const today = brasiliaDayOf(clock());
-  const week = Array.from({ length: WEEK_DAYS + 1 }, (_, days) => addDays(today, days));
-  const [{ last } = { last: null }] = await db
-    .select({ last: max(dailyTalks.date) })
-    .from(dailyTalks)
-    .where(and(isPublished('daily-talks'), gte(dailyTalks.date, today)));
-  if (last && !week.includes(last)) return [];
-  const state = last
-    ? `Os DDS publicados acabam em ${formatDay(last)}.`
-    : 'Não há DDS publicado para hoje nem para os próximos dias.';
-  return [{ area: 'daily-talks', message: `${state} Publique os próximos.` }];
+export async function findDailyTalkTasks(context: Context): Promise<EditorTask[]> {
+  const today = brasiliaDayOf(context.clock());
+  // A lone talk months ahead must not hide that next week has none.
+  const [latest] = await lastDateUpTo(context, addDays(today, 2 * WEEK_DAYS));
+  const last = latest?.date ?? '';
+  if (last >= addDays(today, WEEK_DAYS)) return [];
+  const message =
+    last >= today
+      ? `Os DDS acabam em ${formatDay(last)}. Publique os dos dias seguintes.`
+      : 'Os DDS acabaram. Publique o de hoje e os dos próximos dias.';
+  return [{ area: 'daily-talks', message }];
 }

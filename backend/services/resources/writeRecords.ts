@@ -1,10 +1,15 @@
 import { Refusal } from '@prumo/domain/dtos/errors';
-import type { RecordState, ResourceInput, ResourceName } from '@prumo/domain/dtos/resources';
-import { and, eq } from 'drizzle-orm';
+import type {
+  DraftBatch,
+  RecordState,
+  ResourceInput,
+  ResourceName,
+} from '@prumo/domain/dtos/resources';
+import { and, eq, sql } from 'drizzle-orm';
 import { isUniqueViolation } from '../../data/databaseErrors';
 import type { Context } from '../context';
 import { RESOURCES } from './catalogue';
-import { readRecord } from './readRecords';
+import { matching, readRecord } from './readRecords';
 
 const rowOf = <Name extends ResourceName>(name: Name, input: ResourceInput<Name>): object => ({
   ...input,
@@ -44,6 +49,20 @@ export async function updateRecord<Name extends ResourceName>(
   if (saved) return saved;
   await readRecord(context, name, id);
   throw new Refusal('edit_conflict');
+}
+
+/** Publishes all of them, or none if they are no longer as many as the editor saw. */
+export function publishDrafts({ db }: Context, name: ResourceName, { search, count }: DraftBatch) {
+  const { table } = RESOURCES[name];
+  return db.transaction(async (transaction) => {
+    const { rowCount } = await transaction
+      .update(table)
+      .set({ published: true, revision: sql`${table.revision} + 1` })
+      .where(matching(name, { search, status: 'draft' }));
+    if (rowCount !== count) {
+      throw new Refusal('edit_conflict', 'Os rascunhos mudaram. Confira a lista e tente de novo.');
+    }
+  });
 }
 
 export async function deleteRecord({ db }: Context, name: ResourceName, id: string) {

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { Avatar } from 'react-native-paper';
 import type { Tone } from '../theme/colors';
-import { Icon, type IconName } from '../theme/Icon';
+import type { IconName } from '../theme/Icon';
 import { useColors } from '../theme/useColors';
 
 interface IconAvatarProps {
@@ -10,14 +10,7 @@ interface IconAvatarProps {
 }
 
 export function IconAvatar({ icon, tone = 'primary', size = 40 }: IconAvatarProps) {
-  const backgroundColor = useColors()[`${tone}Container`];
-  return (
-    <View
-      style={[styles.disc, { width: size, height: size, borderRadius: size / 2, backgroundColor }]}
-    >
-      <Icon name={icon} size={Math.round(size * 0.58)} color={tone} />
-    </View>
-  );
+  const colors = useColors();
+  const backgroundColor = colors[`${tone}Container`];
+  return <Avatar.Icon icon={icon} size={size} color={colors[tone]} style={{ backgroundColor }} />;
 }
-
-const styles = StyleSheet.create({ disc: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { Card } from '../cards/Card';
+import { FAB } from 'react-native-paper';
 import { useBottomInset } from '../layouts/useScrollFrame';
-import { AppText } from '../theme/AppText';
-import { Icon } from '../theme/Icon';
-import { RADIUS, SPACE } from '../theme/tokens';
+import { SPACE } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
 
 export interface AddButtonProps {
   label: string;
@@ -12,30 +11,17 @@ export interface AddButtonProps {
 
 /** The floating button that adds to a list. */
 export function AddButton({ label, onPress }: AddButtonProps) {
+  const { brand, onBrand } = useColors();
   const bottom = SPACE.lg + useBottomInset();
   return (
-    <Card
-      fill="brand"
-      pressedFill="brandPressed"
-      onPress={onPress}
-      style={[styles.floating, { bottom }]}
-    >
-      <Icon name="plus" color="onBrand" />
-      <AppText variant="label" color="onBrand">
-        {label}
-      </AppText>
-    </Card>
+    <FAB
+      icon="plus"
+      label={label}
+      color={onBrand}
+      onPress={() => onPress()}
+      style={[styles.floating, { bottom, backgroundColor: brand }]}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  floating: {
-    position: 'absolute',
-    right: SPACE.lg,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: RADIUS.hero,
-    paddingRight: SPACE.lg,
-  },
-});
+const styles = StyleSheet.create({ floating: { position: 'absolute', right: SPACE.lg } });

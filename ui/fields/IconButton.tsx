@@ -1,8 +1,8 @@
-import { Pressable, StyleSheet, View } from 'react-native';
-import { AppText } from '../theme/AppText';
+import { Pressable, StyleSheet } from 'react-native';
+import { Badge } from 'react-native-paper';
 import type { ColorName } from '../theme/colors';
 import { Icon, type IconName } from '../theme/Icon';
-import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
+import { FONT, RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
 interface IconButtonProps {
@@ -40,11 +40,9 @@ export function IconButton({
     >
       <Icon name={icon} color={color} />
       {badge > 0 && (
-        <View style={[styles.badge, { backgroundColor: colors.error }]}>
-          <AppText variant="captionBold" color="onFill" allowFontScaling={false}>
-            {badge > 99 ? '99+' : badge}
-          </AppText>
-        </View>
+        <Badge size={20} allowFontScaling={false} style={styles.badge}>
+          {badge > 99 ? '99+' : badge}
+        </Badge>
       )}
     </Pressable>
   );
@@ -61,11 +59,9 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.4 },
   badge: {
     position: 'absolute',
-    top: 6,
-    right: 6,
-    minWidth: 16,
-    alignItems: 'center',
-    borderRadius: RADIUS.chip,
-    paddingHorizontal: SPACE.xs,
+    top: SPACE.xs,
+    right: SPACE.xs,
+    fontFamily: FONT.bold,
+    fontSize: 12,
   },
 });

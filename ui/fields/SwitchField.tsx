@@ -1,31 +1,30 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { Switch } from 'react-native-paper';
 import { Card } from '../cards/Card';
-import { Row, Stack } from '../layouts/Stack';
 import { AppText } from '../theme/AppText';
-import { Icon } from '../theme/Icon';
+import { SPACE, TOUCH_TARGET } from '../theme/tokens';
 import type { FieldProps } from './TextField';
 
-/** The whole row is the switch, so that it is easy to hit. */
 export function SwitchField({ label, hint, value, disabled, onChange }: FieldProps<boolean>) {
   return (
-    <Card
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      accessibilityHint={hint}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-    >
-      <Row>
-        <Stack gap="xs" grow>
-          <AppText variant="title">{label}</AppText>
-          {hint ? <AppText color="muted">{hint}</AppText> : null}
-        </Stack>
-        <Icon
-          name={value ? 'toggle-switch' : 'toggle-switch-off-outline'}
-          size={48}
-          color={value ? 'primary' : 'outline'}
-        />
-      </Row>
+    <Card style={styles.row}>
+      {/* The words switch it too, since the switch alone is small for a thumb. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      >
+        <AppText variant="title">{label}</AppText>
+        {hint ? <AppText color="muted">{hint}</AppText> : null}
+      </Pressable>
+      <Switch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.sm },
+  words: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', gap: SPACE.xs },
+});

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Appbar } from 'react-native-paper';
 import { AppText } from '../theme/AppText';
 import { Logo } from '../theme/Logo';
-import { SPACE, TOUCH_TARGET } from '../theme/tokens';
+import { TOUCH_TARGET } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { Row } from './Stack';
 
@@ -15,10 +15,9 @@ interface AppBarProps {
 }
 
 export function AppBar({ title, leading, actions }: AppBarProps) {
-  const { top } = useSafeAreaInsets();
   return (
-    <View style={{ backgroundColor: useColors().brand, paddingTop: top }}>
-      <Row gap="xs" style={styles.bar}>
+    <Appbar.Header style={{ backgroundColor: useColors().brand }}>
+      <Row gap="xs" grow>
         <View style={styles.leading}>{leading || <Logo size={32} color="onBrand" />}</View>
         <AppText
           variant="heading"
@@ -31,12 +30,11 @@ export function AppBar({ title, leading, actions }: AppBarProps) {
         </AppText>
         {actions}
       </Row>
-    </View>
+    </Appbar.Header>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { height: 64, paddingHorizontal: SPACE.xs },
   leading: { width: TOUCH_TARGET, alignItems: 'center' },
   title: { flex: 1 },
 });

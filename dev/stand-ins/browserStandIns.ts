@@ -4,10 +4,13 @@ import { browserFiles } from './browserFiles';
 import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserPrinter } from './browserPrinter';
 import { browserSharing } from './browserSharing';
+import { createFakeServer } from './fakeServer/fakeServer';
 
-/** What only a phone has, done with what a browser has. */
+/** What only a phone has, done with what a browser has. `?server=…` also replaces the server. */
 export function browserStandIns(): Partial<Services> {
+  const behaviour = new URLSearchParams(location.search).get('server');
   return {
+    ...(behaviour && { server: createFakeServer(behaviour) }),
     files: browserFiles,
     printer: browserPrinter,
     sharing: browserSharing,

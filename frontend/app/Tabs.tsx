@@ -1,6 +1,7 @@
 import { AboveTabBar } from '@prumo/ui/layouts/useScrollFrame';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/navigation/TabBar';
+import { useNrAnnouncements } from '../hooks/nrs/useNrAnnouncements';
 import type { TabRoutes } from '../hooks/useAppNavigation';
 import { AuditsScreen } from './audits/AuditsScreen';
 import { HomeScreen } from './home/HomeScreen';
@@ -11,6 +12,7 @@ import { StudyScreen } from './study/StudyScreen';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
+  useNrAnnouncements();
   return (
     <AboveTabBar value>
       <Tab.Navigator

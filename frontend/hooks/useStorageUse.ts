@@ -30,7 +30,7 @@ export function useStorageUse() {
   const { files } = useServices();
   const [use, setUse] = useState<StorageUse | null>([]);
   // NRs are the one kind that can grow while the figures are on screen.
-  const nrs = useAppSelector((state) => state.nrs);
+  const nrs = useAppSelector((state) => state.nrs.storedHashes);
   useEffect(() => void measure(files).then(setUse, () => setUse(null)), [files, nrs]);
   return use;
 }

@@ -1,9 +1,10 @@
 import { editorTaskSchema } from '@prumo/domain/dtos/editorTask';
 import { z } from 'zod';
 import { findDailyTalkTasks } from '../../services/resources/dailyTalks';
+import { findPollTasks, findTalkTasks } from '../../services/talks/talkTasks';
 import type { Controller } from '../controller';
 
-const TASK_FINDERS = [findDailyTalkTasks];
+const TASK_FINDERS = [findPollTasks, findTalkTasks, findDailyTalkTasks];
 
 export const tasksController: Controller = async (app, { context }) => {
   const schema = { summary: 'What needs doing', response: { 200: z.array(editorTaskSchema) } };

@@ -1,6 +1,8 @@
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { StorageUseCard } from '../../components/cards/StorageUseCard';
+import { DownloadAllNrs } from '../../components/forms/DownloadAllNrs';
+import { NrAlertsSwitch } from '../../components/forms/NrAlertsSwitch';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
 
 const ABOUT: MenuRow = {
@@ -14,6 +16,8 @@ export function SettingsScreen() {
   return (
     <Page>
       <PageTitle title="Configurações" subtitle="Prepare o Prumo para o seu dia de trabalho." />
+      <NrAlertsSwitch />
+      <DownloadAllNrs />
       <StorageUseCard />
       <MenuRows rows={[ABOUT]} />
     </Page>

@@ -1,0 +1,84 @@
+import { Readable } from 'node:stream';
+import { promisify } from 'node:util';
+import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
+import { nrSchema } from '@prumo/domain/models/nr';
+import type { Context } from '../services/context';
+import { listNrEntries, listNrs } from '../services/nrs/catalogue';
+import { hashOf } from '../services/nrs/texts';
+
+// Every `since` selects other NRs, out of megabytes of text. So each NR is serialised and compressed
+// once, ending on a byte boundary, and a reply strings the ones it needs into a single gzip stream.
+
+interface Piece {
+  plain: Buffer;
+  deflated: Buffer;
+}
+
+type NrPiece = Piece & { version: number; hash: string };
+
+const JOINABLE = { finishFlush: constants.Z_SYNC_FLUSH };
+const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 255]);
+
+const sign = (text: string, options = {}): Piece => ({
+  plain: Buffer.from(text),
+  deflated: deflateRawSync(text, options),
+});
+const [OPEN, COMMA, CLOSE] = [sign('[', JOINABLE), sign(',', JOINABLE), sign(']')];
+
+function* gzipOf(pieces: Piece[]) {
+  let [checksum, length] = [0, 0];
+  yield GZIP_HEADER;
+  for (const { plain, deflated } of pieces) {
+    checksum = crc32(plain, checksum);
+    length += plain.length;
+    yield deflated;
+  }
+  const trailer = Buffer.alloc(8);
+  trailer.writeUInt32LE(checksum, 0);
+  trailer.writeUInt32LE(length, 4);
+  yield trailer;
+}
+
+async function preparePieces(context: Context, known: NrPiece[]) {
+  const pieces: NrPiece[] = [];
+  for (const nr of await listNrs(context)) {
+    const json = JSON.stringify(nrSchema.parse(nr));
+    const hash = hashOf(json);
+    pieces.push(
+      known.find((piece) => piece.hash === hash) ?? {
+        hash,
+        version: nr.version,
+        plain: Buffer.from(json),
+        deflated: await promisify(deflateRaw)(json, JOINABLE),
+      },
+    );
+  }
+  return pieces;
+}
+
+/** Gives the reply that lists, with their bodies, the NRs above a version. */
+export function createNrLists(context: Context) {
+  let known: NrPiece[] = [];
+  let latest: { state: string; pieces: Promise<NrPiece[]> } | undefined;
+
+  async function currentPieces() {
+    const state = JSON.stringify(await listNrEntries(context));
+    if (latest?.state !== state) latest = { state, pieces: preparePieces(context, known) };
+    try {
+      return (known = await latest.pieces);
+    } catch (error) {
+      latest = undefined;
+      throw error;
+    }
+  }
+
+  return async (since: number) => {
+    const chosen = (await currentPieces()).filter(({ version }) => version > since);
+    const pieces = [OPEN, ...chosen.flatMap((piece) => [COMMA, piece]).slice(1), CLOSE];
+    return {
+      etag: `W/"${hashOf(chosen.map(({ hash }) => hash).join())}"`,
+      plain: Readable.from(pieces.map(({ plain }) => plain)),
+      gzipped: Readable.from(gzipOf(pieces)),
+    };
+  };
+}

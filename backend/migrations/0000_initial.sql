@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."nr_versions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "checklists" (
 	"id" uuid NOT NULL,
 	"version" integer NOT NULL,
@@ -85,6 +86,46 @@ CREATE TABLE "loaded_content" (
 	"kind" text NOT NULL,
 	"key" text NOT NULL,
 	CONSTRAINT "loaded_content_kind_key_pk" PRIMARY KEY("kind","key")
+);
+--> statement-breakpoint
+CREATE TABLE "nr_texts" (
+	"nr_id" text NOT NULL,
+	"stage" text NOT NULL,
+	"title" text NOT NULL,
+	"official_title" text,
+	"portaria" text NOT NULL,
+	"published_on" date NOT NULL,
+	"effective_on" date,
+	"pdf_url" text,
+	"source_markup" text NOT NULL,
+	"corrections" jsonb NOT NULL,
+	"body_markup" text NOT NULL,
+	"body_hash" text NOT NULL,
+	"summary" text,
+	CONSTRAINT "nr_texts_nr_id_stage_pk" PRIMARY KEY("nr_id","stage")
+);
+--> statement-breakpoint
+CREATE TABLE "nr_uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"official_title" text NOT NULL,
+	"draft" jsonb NOT NULL,
+	"uploaded_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "nrs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"number" integer NOT NULL,
+	"version" integer NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"updated_at" date NOT NULL,
+	"revoked" boolean DEFAULT false NOT NULL,
+	"page_url" text NOT NULL,
+	"catalogue_pdf" jsonb,
+	"catalogue_date" date,
+	"changes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"changed_at" timestamp with time zone,
+	"replaced_sources" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	CONSTRAINT "nrs_version_unique" UNIQUE("version")
 );
 --> statement-breakpoint
 CREATE TABLE "books" (
@@ -193,6 +234,7 @@ CREATE TABLE "votes" (
 );
 --> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_login_editors_login_fk" FOREIGN KEY ("login") REFERENCES "public"."editors"("login") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "nr_texts" ADD CONSTRAINT "nr_texts_nr_id_nrs_id_fk" FOREIGN KEY ("nr_id") REFERENCES "public"."nrs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "poll_options" ADD CONSTRAINT "poll_options_theme_id_themes_id_fk" FOREIGN KEY ("theme_id") REFERENCES "public"."themes"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "votes" ADD CONSTRAINT "votes_option" FOREIGN KEY ("poll_id","option_id") REFERENCES "public"."poll_options"("poll_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

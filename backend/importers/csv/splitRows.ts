@@ -1,0 +1,65 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { CsvPlace } from '@prumo/domain/dtos/csvImport';
+import { type Info, parse } from 'csv-parse';
+
+const BYTES_A_TURN = 16 * 1024;
+
+export interface SplitRow {
+  place: CsvPlace;
+  cells: string[];
+  /** A quote opens here and does not close, so the cells are not to be trusted. */
+  unclosedQuote: boolean;
+}
+
+interface ParsedRecord {
+  record: string[];
+  raw: string;
+  info: Info;
+}
+
+/** Lets the server answer others between one piece and the next. */
+async function* piecesOf(bytes: Buffer) {
+  for (let start = 0; start < bytes.length; start += BYTES_A_TURN) {
+    yield bytes.subarray(start, start + BYTES_A_TURN);
+    await nextTurn();
+  }
+}
+
+// Relaxed quoting keeps the opening quote of a cell that never closed, and the lines that it swallowed.
+const swallowsLines = ({ record, raw }: ParsedRecord) =>
+  record.some((cell) => /^".*\n/.test(cell) && !raw.includes(cell.replaceAll('"', '""')));
+
+/** The rows that hold anything, from UTF-8 text whose lines end in `\n`. */
+export async function* splitRows(text: Buffer, delimiter: string): AsyncGenerator<SplitRow> {
+  let endsInQuote = false;
+  const parser = parse({
+    delimiter,
+    record_delimiter: '\n',
+    ltrim: true,
+    relax_quotes: true,
+    relax_column_count: true,
+    skip_empty_lines: true,
+    skip_records_with_error: true,
+    info: true,
+    raw: true,
+  }).on('skip', () => (endsInQuote = true));
+  const records: AsyncIterable<ParsedRecord> = Readable.from(piecesOf(text)).pipe(parser);
+
+  let rowsRead = 0;
+  let breaksInCells = 0;
+  function nextPlace({ empty_lines }: Info): CsvPlace {
+    const sheetRow = ++rowsRead + empty_lines;
+    return { line: sheetRow + breaksInCells, sheetRow };
+  }
+
+  for await (const parsed of records) {
+    const place = nextPlace(parsed.info);
+    const content = parsed.record.join('');
+    breaksInCells += content.split('\n').length - 1;
+    if (content.trim() === '') continue;
+    const cells = parsed.record.map((cell) => cell.normalize().trim());
+    yield { place, cells, unclosedQuote: swallowsLines(parsed) };
+  }
+  if (endsInQuote) yield { place: nextPlace(parser.info), cells: [], unclosedQuote: true };
+}

@@ -1,0 +1,102 @@
+import type {
+  CsvOutcome,
+  CsvPreview,
+  StudyCsvOptions,
+  StudyCsvResource,
+} from '@prumo/domain/dtos/csvImport';
+import { Refusal } from '@prumo/domain/dtos/errors';
+import { questionSchema, tipSchema } from '@prumo/domain/models/study';
+import { gt } from 'drizzle-orm';
+import type { z } from 'zod';
+import { questions, terms, tips } from '../../data/tables/study';
+import {
+  fingerprintOf,
+  type Fingerprints,
+  planImport,
+  refuseProblems,
+} from '../../importers/csv/planImport';
+import type { Sheet } from '../../importers/csv/sheet';
+import { questionSheet } from '../../importers/csv/sheets/questionSheet';
+import { termSheet } from '../../importers/csv/sheets/termSheet';
+import { tipSheet } from '../../importers/csv/sheets/tipSheet';
+import type { Context } from '../context';
+import { createRecords } from '../resources/writeRecords';
+import { oneAtATime } from './oneAtATime';
+
+// Far below PostgreSQL's 65,535 parameters, and short enough for other requests to go between.
+const ROWS_A_QUERY = 1000;
+
+type StudyTable = typeof questions | typeof tips | typeof terms;
+type StudyRecord = StudyTable['$inferInsert'];
+
+interface StudyKind {
+  table: StudyTable;
+  sheet: Sheet<StudyRecord>;
+  topicSchema?: z.ZodType<string>;
+}
+
+const KINDS: Record<StudyCsvResource, StudyKind> = {
+  questions: { table: questions, sheet: questionSheet, topicSchema: questionSchema.shape.topic },
+  tips: { table: tips, sheet: tipSheet, topicSchema: tipSchema.shape.topic },
+  terms: { table: terms, sheet: termSheet },
+};
+
+const lacksTopic = (record: StudyRecord) => 'topic' in record && record.topic === '';
+
+async function storedFingerprints({ db }: Context, { table, sheet }: StudyKind) {
+  const stored: Fingerprints = new Map();
+  let lastId: string | undefined;
+  do {
+    const records: StudyRecord[] = await db
+      .select()
+      .from(table)
+      .where(lastId ? gt(table.id, lastId) : undefined)
+      .orderBy(table.id)
+      .limit(ROWS_A_QUERY);
+    for (const record of records) stored.set(...fingerprintOf(sheet, record));
+    lastId = records[ROWS_A_QUERY - 1]?.id;
+  } while (lastId);
+  return stored;
+}
+
+const plan = async (context: Context, kind: StudyKind, file: Buffer) =>
+  planImport(kind.sheet, file, await storedFingerprints(context, kind));
+
+function withTopic({ topicSchema }: StudyKind, records: StudyRecord[], defaultTopic: string) {
+  if (!topicSchema || !records.some(lacksTopic)) return records;
+  const { data: topic, error } = topicSchema.safeParse(defaultTopic);
+  if (error) {
+    const cause = `Há linhas sem assunto. Assunto padrão: ${error.issues[0]?.message}`;
+    throw new Refusal('invalid_request', cause);
+  }
+  return records.map((record) => (lacksTopic(record) ? { ...record, topic } : record));
+}
+
+export async function previewStudyCsv(
+  context: Context,
+  resource: StudyCsvResource,
+  file: Buffer,
+): Promise<CsvPreview> {
+  const { preview, newItems } = await plan(context, KINDS[resource], file);
+  return { ...preview, withoutTopic: newItems.filter(lacksTopic).length };
+}
+
+/** Adds the file's new records, all or none. A record that is already there is never changed. */
+export function importStudyCsv(
+  context: Context,
+  resource: StudyCsvResource,
+  file: Buffer,
+  { defaultTopic, publish }: StudyCsvOptions,
+): Promise<CsvOutcome> {
+  const kind = KINDS[resource];
+  return oneAtATime(context, resource, async (transaction) => {
+    const { preview, newItems } = await plan(transaction, kind, file);
+    refuseProblems(preview);
+    const records = withTopic(kind, newItems, defaultTopic);
+    for (let start = 0; start < records.length; start += ROWS_A_QUERY) {
+      const batch = records.slice(start, start + ROWS_A_QUERY);
+      await createRecords(transaction, resource, batch, { published: publish });
+    }
+    return { added: records.length };
+  });
+}

@@ -1,9 +1,11 @@
-export interface PushMessage {
-  nrId: string;
-  summary: string;
-}
+import { nrId } from '@prumo/domain/models/fields';
+import { z } from 'zod';
 
-export type PushHandler = (message: PushMessage, how: 'received' | 'tapped') => void;
+export const pushMessageSchema = z.object({ nrId, summary: z.string() });
+
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+export type PushArrival = 'received' | 'tapped';
+export type PushHandler = (message: PushMessage, how: PushArrival) => void;
 
 /** Notifications about changed NRs. The sync writes the alerts, so the app works without one. */
 export interface PushChannel {

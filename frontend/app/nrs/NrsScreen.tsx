@@ -1,10 +1,54 @@
-import { Page } from '@prumo/ui/layouts/Page';
+import { searchNrs } from '@prumo/domain/rules/nrSearch';
+import { EmptyState } from '@prumo/ui/feedback/EmptyState';
+import { SearchBar } from '@prumo/ui/fields/SearchBar';
+import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import { useState } from 'react';
+import { NrCard } from '../../components/cards/NrCard';
+import { OfflineNotice } from '../../components/cards/OfflineNotice';
+import { DownloadAllNrs } from '../../components/forms/DownloadAllNrs';
+import { useNrListLoad } from '../../hooks/nrs/useNrListLoad';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
+
+const NOTHING_FOUND = {
+  icon: 'magnify',
+  title: 'Nenhuma NR encontrada',
+  message: 'Busque pelo número, como 35, ou por uma palavra do título, como altura.',
+} as const;
+
+const NOTHING_PUBLISHED = {
+  icon: 'book-open-outline',
+  title: 'Nenhuma NR publicada',
+  message: 'Puxe a lista para baixo para atualizar.',
+} as const;
 
 export function NrsScreen() {
+  const navigation = useAppNavigation();
+  const load = useNrListLoad();
+  const entries = useAppSelector(({ nrs }) => nrs.entries);
+  const [search, setSearch] = useState('');
+  const published = entries.length > 0;
   return (
-    <Page>
-      <PageTitle title="NRs" />
-    </Page>
+    <ListPage
+      load={load}
+      header={
+        <>
+          <PageTitle
+            title="NRs"
+            subtitle="Consulte as Normas Regulamentadoras e veja o que mudou."
+          />
+          <OfflineNotice />
+          {published && <SearchBar label="Número ou título" value={search} onChange={setSearch} />}
+          {published && !search && <DownloadAllNrs />}
+        </>
+      }
+      items={searchNrs(entries, search)}
+      keyOf={({ id }) => id}
+      renderItem={(entry) => (
+        <NrCard entry={entry} onPress={() => navigation.navigate('NrReader', { nrId: entry.id })} />
+      )}
+      empty={<EmptyState {...(published ? NOTHING_FOUND : NOTHING_PUBLISHED)} />}
+    />
   );
 }

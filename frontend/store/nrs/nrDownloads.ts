@@ -1,7 +1,13 @@
 import { fetchNrText, readNrText, writeNrText } from '../../services/nrs/nrTexts';
 import type { AppThunk } from '../store';
 import { refreshNrList } from './nrList';
-import { downloadingAllSet, hasCurrentText, type NrsState, textFileSeen } from './nrsSlice';
+import {
+  downloadingAllSet,
+  entryOf,
+  hasCurrentText,
+  type NrsState,
+  textFileSeen,
+} from './nrsSlice';
 import { sharedRun } from './sharedRun';
 
 export type DownloadProblem = 'connection' | 'storage';
@@ -19,10 +25,12 @@ export const openNrText =
     return nr;
   };
 
-/** Brings one text up to date. On a problem, the old file stays as it is. */
-export const downloadNr = (id: string): Download =>
-  sharedRun(id, async (dispatch, getState, { server, files }) => {
+const replaceText =
+  (id: string): Download =>
+  async (dispatch, getState, { server, files }) => {
     if (hasCurrentText(getState().nrs, id)) return;
+    const listedHash = () => entryOf(getState().nrs, id)?.bodyHash;
+    const askedFor = listedHash();
     const nr = await fetchNrText(server, id);
     if (!nr) return 'connection';
     try {
@@ -31,7 +39,12 @@ export const downloadNr = (id: string): Download =>
       return 'storage';
     }
     dispatch(textFileSeen({ id, bodyHash: nr.bodyHash }));
-  });
+    // A newer text was listed while this one was on its way.
+    if (listedHash() !== askedFor) return dispatch(replaceText(id));
+  };
+
+/** Brings one text up to date. On a problem, the old file stays as it is. */
+export const downloadNr = (id: string) => sharedRun(id, replaceText(id));
 
 /** A text that fails holds no other back, as long as the server still answers. */
 export const downloadWanted =

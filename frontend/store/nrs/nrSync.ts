@@ -1,5 +1,5 @@
 import { DAY_MS } from '@prumo/domain/rules/dates';
-import type { PushHandler, PushMessage } from '../../services/pushChannel';
+import type { PushArrival, PushMessage } from '../../services/pushChannel';
 import type { AppThunk } from '../store';
 import { downloadWanted } from './nrDownloads';
 import { refreshNrList } from './nrList';
@@ -24,7 +24,7 @@ export const syncNrsIfDue =
 
 /** A message only prompts a sync, so one that repeats, or that the server never sent, adds nothing. */
 export const takePushMessage =
-  (message: PushMessage, how: Parameters<PushHandler>[1]): AppThunk<Promise<void>> =>
+  (message: PushMessage, how: PushArrival): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {
     const itsAlert = () =>
       getState().nrs.alerts.find(

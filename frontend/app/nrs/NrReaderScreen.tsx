@@ -1,0 +1,42 @@
+import { EmptyState } from '@prumo/ui/feedback/EmptyState';
+import { Spinner } from '@prumo/ui/feedback/Spinner';
+import { Page } from '@prumo/ui/layouts/Page';
+import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import { OfflineNotice } from '../../components/cards/OfflineNotice';
+import { NrText } from '../../components/reader/NrText';
+import { useNrText } from '../../hooks/nrs/useNrText';
+import type { ScreenProps } from '../../hooks/useAppNavigation';
+
+const PROBLEMS = {
+  connection: {
+    icon: 'cloud-download-outline',
+    title: 'Download necessário quando estiver online',
+    message: 'Esta NR ainda não está no aparelho. Depois de baixada, abre mesmo sem sinal.',
+  },
+  storage: {
+    icon: 'database-alert-outline',
+    title: 'Não foi possível salvar o texto',
+    message: 'Libere espaço no aparelho e tente outra vez.',
+  },
+} as const;
+
+export function NrReaderScreen({ route }: ScreenProps<'NrReader'>) {
+  const { nrId, reference } = route.params;
+  const { nr, entry, problem, retrying, retry } = useNrText(nrId);
+  if (nr) return <NrText nr={nr} entry={entry} problem={problem} reference={reference} />;
+  if (nr === undefined) return null;
+  return (
+    <Page>
+      <PageTitle title={entry?.title ?? nrId} />
+      <OfflineNotice />
+      {problem ? (
+        <EmptyState
+          {...PROBLEMS[problem]}
+          action={{ label: 'Tentar de novo', icon: 'refresh', busy: retrying, onPress: retry }}
+        />
+      ) : (
+        <Spinner />
+      )}
+    </Page>
+  );
+}

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { FastifyReply } from 'fastify';
@@ -8,10 +9,10 @@ const FRESH_FOR_MS = 1000;
 const MAX_BYTES = 48 * 1024 * 1024;
 
 /** A JSON body that is serialised and compressed once, however often it is sent. */
-export interface PreparedReply {
+export interface PreparedReply<Body = Buffer> {
   etag: string;
-  plain: Buffer;
-  gzipped: Buffer;
+  plain: Body;
+  gzipped: Body;
 }
 
 export async function prepareReply(
@@ -25,7 +26,10 @@ export async function prepareReply(
     : { etag, plain, gzipped: await promisify(gzip)(plain) };
 }
 
-export function sendPrepared(reply: FastifyReply, { etag, plain, gzipped }: PreparedReply) {
+export function sendPrepared(
+  reply: FastifyReply,
+  { etag, plain, gzipped }: PreparedReply<Buffer | Readable>,
+) {
   const { headers } = reply.request;
   reply.headers({ etag, 'cache-control': 'no-cache', vary: 'accept-encoding, origin' });
   if (headers['if-none-match'] === etag) return reply.code(304).send();

@@ -35,9 +35,9 @@ export function storeOnce(context: Context, kind: ContentKind, records: { key: s
 }
 
 /** Loads `content/`, and returns how many records of each kind were new. */
-export async function loadContent(context: Context) {
+export async function loadContent(context: Context, kinds = KINDS) {
   const added: Record<string, number> = {};
-  for (const kind of KINDS) {
+  for (const kind of kinds) {
     added[kind.folder] = await storeOnce(context, kind, await readRecords(kind));
   }
   return added;

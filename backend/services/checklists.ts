@@ -1,9 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import type { EditorTask } from '@prumo/domain/dtos/editorTask';
 import { Refusal } from '@prumo/domain/dtos/errors';
-import type { Checklist, ChecklistInput } from '@prumo/domain/models/checklist';
-import { desc } from 'drizzle-orm';
+import type {
+  Checklist,
+  ChecklistEdit,
+  ChecklistInput,
+  ChecklistSummary,
+} from '@prumo/domain/models/checklist';
+import { brasiliaDayOf, formatDay } from '@prumo/domain/rules/dates';
+import { desc, eq } from 'drizzle-orm';
 import { checklists } from '../data/tables/checklists';
+import { nrs } from '../data/tables/nrs';
 import type { Context } from './context';
+import { inTurn } from './nrs/texts';
 
 const naturalOrder = new Intl.Collator('pt-BR', { numeric: true });
 
@@ -44,4 +53,50 @@ export async function publishChecklist(
     .returning();
   if (!published) throw new Refusal('edit_conflict');
   return published;
+}
+
+export async function getChecklist({ db }: Context, id: string): Promise<Checklist> {
+  const [newest] = await db
+    .select()
+    .from(checklists)
+    .where(eq(checklists.id, id))
+    .orderBy(desc(checklists.version))
+    .limit(1);
+  if (!newest) throw new Refusal('not_found', 'Checklist não encontrado.');
+  return newest;
+}
+
+export async function editChecklist(context: Context, id: string, edit: ChecklistEdit) {
+  const newest = await getChecklist(context, id);
+  if (edit.version !== newest.version) throw new Refusal('edit_conflict');
+  return publishChecklist(context, edit, newest);
+}
+
+/** Audits keep a copy of their items, so none depends on these rows. */
+export async function deleteChecklist(context: Context, id: string) {
+  await getChecklist(context, id);
+  await context.db.delete(checklists).where(eq(checklists.id, id));
+}
+
+export async function summarizeChecklists(context: Context): Promise<ChecklistSummary[]> {
+  const changes = await inTurn(context, ({ db }) =>
+    db.select({ id: nrs.id, at: nrs.changedAt }).from(nrs),
+  );
+  return (await listChecklists(context)).map(({ items, publishedAt, ...checklist }) => {
+    const changedAt = changes.find(({ id }) => id === checklist.nrId)?.at;
+    return {
+      ...checklist,
+      itemCount: items.length,
+      publishedOn: brasiliaDayOf(new Date(publishedAt)),
+      nrChangedOn: changedAt && changedAt > publishedAt ? brasiliaDayOf(new Date(changedAt)) : null,
+    };
+  });
+}
+
+export async function findChecklistTasks(context: Context): Promise<EditorTask[]> {
+  return (await summarizeChecklists(context)).flatMap(({ nrId, title, nrChangedOn }) => {
+    if (!nrChangedOn) return [];
+    const message = `Revise o checklist “${title}”: a ${nrId} mudou em ${formatDay(nrChangedOn)}.`;
+    return { area: 'checklists', message };
+  });
 }

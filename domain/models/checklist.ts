@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { nrId, requiredText, uuid, wholeNumber } from './fields';
+import { isoDate, nrId, requiredText, uuid, wholeNumber } from './fields';
 
 const MAX_ITEMS = 1000;
 
@@ -35,6 +35,19 @@ export const checklistSchema = checklistInputSchema.extend({
   items: z.array(checklistItemSchema).min(1),
 });
 
+/** An edit, with the version that it was based on. */
+export const checklistEditSchema = checklistInputSchema.extend({ version: z.int() });
+
+/** A row of the admin's list. */
+export const checklistSummarySchema = checklistSchema.omit({ items: true }).extend({
+  itemCount: z.int(),
+  publishedOn: isoDate,
+  /** Set when the NR has changed since this version was published. */
+  nrChangedOn: isoDate.nullable(),
+});
+
+export type ChecklistEdit = z.infer<typeof checklistEditSchema>;
+export type ChecklistSummary = z.infer<typeof checklistSummarySchema>;
 export type ChecklistInput = z.infer<typeof checklistInputSchema>;
 export type ChecklistItem = z.infer<typeof checklistItemSchema>;
 export type Checklist = z.infer<typeof checklistSchema>;

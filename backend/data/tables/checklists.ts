@@ -2,7 +2,7 @@ import type { ChecklistItem } from '@prumo/domain/models/checklist';
 import { integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../columns';
 
-/** One row for each published version. Rows are only ever inserted. */
+/** One row for each published version. Rows are never updated. */
 export const checklists = pgTable(
   'checklists',
   {

@@ -15,7 +15,7 @@ export function StorageProblemScreen({ retrying, onRetry }: StorageProblemScreen
         <EmptyState
           icon="database-alert-outline"
           title="Não foi possível abrir seus dados"
-          message="O armazenamento do aparelho não respondeu. Nada foi apagado: suas auditorias continuam guardadas."
+          message="O armazenamento do aparelho não respondeu. Nada foi apagado: suas auditorias continuam guardadas. Se o problema continuar, libere espaço ou reinicie o aparelho."
           action={{ label: 'Tentar de novo', icon: 'refresh', busy: retrying, onPress: onRetry }}
         />
       </Page>

@@ -21,6 +21,7 @@ export function useOpenedStore(services: Services) {
       .finally(() => clearTimeout(timer));
     return () => {
       superseded = true;
+      clearTimeout(timer);
     };
   }, [services, attempt]);
 

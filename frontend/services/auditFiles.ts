@@ -7,6 +7,7 @@ export function auditPaths(id: string) {
     record: `${FOLDERS.audits}/${id}.json`,
     folder,
     items: `${folder}/checklist.json`,
+    copies: `${folder}/copies`,
     photos: `${folder}/photos`,
     reports: `${folder}/reports`,
   };

@@ -1,12 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-interface StorageHealth {
-  writeFailed: boolean;
-  /** Names of the audit files that could not be opened. They are left untouched. */
-  unreadableAudits: string[];
+/** Audit IDs. */
+interface AuditFaults {
+  /** Their record was broken, so they were opened from a slightly older copy. */
+  recovered: string[];
+  /** They could not be opened, and are left untouched. */
+  unreadable: string[];
 }
 
-const initialState: StorageHealth = { writeFailed: false, unreadableAudits: [] };
+interface StorageHealth extends AuditFaults {
+  writeFailed: boolean;
+}
+
+const initialState: StorageHealth = { writeFailed: false, recovered: [], unreadable: [] };
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -15,10 +21,11 @@ export const storageSlice = createSlice({
     writeSettled(health, { payload }: PayloadAction<{ failed: boolean }>) {
       health.writeFailed = payload.failed;
     },
-    auditsFoundUnreadable(health, { payload }: PayloadAction<string[]>) {
-      health.unreadableAudits = payload;
+    auditFaultsFound(health, { payload }: PayloadAction<AuditFaults>) {
+      health.recovered.push(...payload.recovered);
+      health.unreadable = payload.unreadable;
     },
   },
 });
 
-export const { writeSettled, auditsFoundUnreadable } = storageSlice.actions;
+export const { writeSettled, auditFaultsFound } = storageSlice.actions;

@@ -11,7 +11,7 @@ import type { LoadedState, SavedState } from './persistence/loadSavedState';
 import { savedReducers } from './persistence/savedSlices';
 import { createStateWriter } from './persistence/stateWriter';
 import { queries } from './queries';
-import { auditsFoundUnreadable, storageSlice, writeSettled } from './storageSlice';
+import { auditFaultsFound, storageSlice, writeSettled } from './storageSlice';
 
 // Long enough for a tap to be painted before its write starts.
 const WRITE_DELAY_MS = 30;
@@ -41,11 +41,13 @@ export const saveNow = (): AppThunk<Promise<void>> => (_dispatch, _getState, ext
  * redux-persist answers a slow or failed read by saving an empty state over the user's.
  */
 export async function createStore(services: Services, loaded: LoadedState) {
-  const { saved, unreadableAudits, installationId } = loaded;
-  const write = createStateWriter(services.files, saved);
+  const { saved, faults, installationId } = loaded;
+  const write = createStateWriter(services.files, loaded, (): SavedState => ({
+    ...store.getState(),
+  }));
 
-  async function save(state: SavedState): Promise<void> {
-    const failed = !(await write(state));
+  async function save(): Promise<void> {
+    const failed = !(await write());
     if (failed !== store.getState().storage.writeFailed) store.dispatch(writeSettled({ failed }));
   }
 
@@ -58,14 +60,14 @@ export async function createStore(services: Services, loaded: LoadedState) {
     deserialize: false,
     storage: {
       getItem: async () => saved,
-      setItem: (_key: string, state: SavedState) => save(state),
+      setItem: save,
       removeItem: () => Promise.reject(new Error('Saved state is never purged.')),
     },
   };
   const extraArgument: ThunkExtra = {
     ...services,
     installationId,
-    saveNow: () => save({ ...store.getState() }),
+    saveNow: save,
   };
   const store = configureStore({
     reducer: persistReducer<RootState>(persistence, rootReducer),
@@ -79,6 +81,6 @@ export async function createStore(services: Services, loaded: LoadedState) {
   });
 
   await new Promise<void>((rehydrated) => persistStore(store, null, rehydrated));
-  store.dispatch(auditsFoundUnreadable(unreadableAudits));
+  store.dispatch(auditFaultsFound(faults));
   return store;
 }

@@ -1,26 +1,10 @@
-import { countOf } from '@prumo/domain/rules/text';
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
-import { Notice } from '@prumo/ui/feedback/Notice';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { AuditCard } from '../../components/cards/AuditCard';
+import { AuditFaultNotices } from '../../components/cards/AuditFaultNotices';
 import { useAuditList } from '../../hooks/audits/useAuditList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { rereadUnreadableAudits } from '../../store/audits/auditThunks';
-
-function UnreadableNotice() {
-  const dispatch = useAppDispatch();
-  const count = useAppSelector(({ storage }) => storage.unreadableAudits.length);
-  if (count === 0) return null;
-  return (
-    <Notice
-      tone="warning"
-      message={`Não foi possível abrir ${countOf(count, 'auditoria', 'auditorias')}. Nada foi apagado do aparelho.`}
-      action={{ label: 'Tentar de novo', onPress: () => dispatch(rereadUnreadableAudits()) }}
-    />
-  );
-}
 
 export function AuditsScreen() {
   const navigation = useAppNavigation();
@@ -34,7 +18,7 @@ export function AuditsScreen() {
             title="Auditorias"
             subtitle="Inspecione com os checklists das NRs, mesmo sem sinal."
           />
-          <UnreadableNotice />
+          <AuditFaultNotices audits={audits} />
         </>
       }
       items={audits}

@@ -1,16 +1,10 @@
-import { MAX_PHOTOS } from '@prumo/domain/models/audit';
 import { useToast } from '@prumo/ui/feedback/Toast';
 import { useState } from 'react';
-import type { PhotoSource } from '../../services/services';
+import type { PhotoSource } from '../../services/photos';
 import type { ItemAddress } from '../../store/audits/auditsSlice';
-import { attachPhotos, removePhoto } from '../../store/audits/auditThunks';
+import { attachPhotos, removePhoto } from '../../store/audits/photoThunks';
 import { useAppDispatch } from '../useAppStore';
-
-const PROBLEMS = {
-  'too-many': `Cada item aceita até ${MAX_PHOTOS} fotos.`,
-  'not-an-image': 'O arquivo escolhido não pôde ser aberto como foto.',
-  'not-saved': 'A foto não foi salva. Libere espaço no aparelho e tente de novo.',
-};
+import { PHOTO_PROBLEMS } from './photoProblems';
 
 export function useItemPhotos(item: ItemAddress) {
   const dispatch = useAppDispatch();
@@ -23,7 +17,7 @@ export function useItemPhotos(item: ItemAddress) {
     const problem = await dispatch(attachPhotos(item, source));
     setBusySource(undefined);
     if (problem === 'denied') setDenied(true);
-    else if (problem) toast(PROBLEMS[problem], 'error');
+    else if (problem) toast(PHOTO_PROBLEMS[problem], 'error');
   }
 
   return {

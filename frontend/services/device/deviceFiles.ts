@@ -9,18 +9,21 @@ const WHOLE = '.whole';
 export const fileAt = (path: string) => new File(Paths.document, path);
 const folderAt = (path: string) => new Directory(Paths.document, path);
 
-/** The file, after completing a replacement that was cut short, or null when there is none. */
+/** The file, or its replacement if the app died while putting that in place. */
 function existingFile(path: string): File | null {
   const file = fileAt(path);
   if (file.exists) return file;
   const whole = fileAt(path + WHOLE);
-  if (!whole.exists) return null;
-  whole.moveSync(file);
-  return file;
+  return whole.exists ? whole : null;
 }
 
 function deleteIfPresent(entry: File | Directory) {
   if (entry.exists) entry.delete();
+}
+
+/** Deletes a file that a library left in the app's cache. Any other address is left alone. */
+export function discardCached(uri: string) {
+  if (uri.startsWith('file:') && uri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(uri));
 }
 
 /** Has `fill` produce a file, which then replaces the one at `path` whole or not at all. */
@@ -32,9 +35,11 @@ export async function replaceFile(path: string, fill: (partial: File) => void | 
     // A write that needs no waiting stays in one turn, so two of them cannot share the .part file.
     const filling = fill(staged);
     if (filling) await filling;
-    existingFile(path);
-    staged.moveSync(fileAt(path + WHOLE), { overwrite: true });
-    staged.moveSync(fileAt(path), { overwrite: true });
+    const target = fileAt(path);
+    const whole = fileAt(path + WHOLE);
+    if (target.exists) staged.moveSync(whole, { overwrite: true });
+    staged.moveSync(target, { overwrite: true });
+    deleteIfPresent(whole);
   } finally {
     deleteIfPresent(fileAt(path + PARTIAL));
   }

@@ -1,56 +1,84 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import {
+  getPendingResultAsync,
+  type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import type { Photos } from '../services';
+import type { Photos } from '../photos';
+import { discardCached } from './deviceFiles';
 
-const LONG_SIDE = 1280;
-const QUALITIES = [0.7, 0.55, 0.4, 0.25];
+// Tried in order until the photo fits. Only gravel, mesh or foliage gets past the first size.
+const LONG_SIDES = [1280, 1024, 800];
+const QUALITIES = [0.7, 0.5, 0.3];
 // Thirty photos of this size still make a report that any mailbox takes.
 const MAX_BYTES = 250_000;
 
-async function encodeWithinBudget(image: ImageRef): Promise<string> {
+const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
+
+async function photograph() {
+  if (!(await requestCameraPermissionsAsync()).granted) return 'denied';
+  return launchCameraAsync({ mediaTypes: 'images' }).then(urisOf, (error: { code?: string }) => {
+    // Up to Android 9, opening the camera asks for the storage permission as well.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') return 'denied' as const;
+    throw error;
+  });
+}
+
+async function encodeWithinBudget(shrinkTo: (longSide: number) => Promise<ImageRef>) {
   let jpeg = '';
-  for (const compress of QUALITIES) {
-    const { base64 } = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
-    if (!base64) throw new Error('The photo could not be encoded.');
-    jpeg = base64;
-    if ((jpeg.length * 3) / 4 <= MAX_BYTES) break;
+  for (const longSide of LONG_SIDES) {
+    const image = await shrinkTo(longSide);
+    for (const compress of QUALITIES) {
+      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress, base64: true });
+      discardCached(saved.uri);
+      if (!saved.base64) throw new Error('The photo could not be encoded.');
+      jpeg = saved.base64;
+      if ((jpeg.length * 3) / 4 <= MAX_BYTES) return jpeg;
+    }
   }
   return jpeg;
 }
 
 export const devicePhotos: Photos = {
-  async pick(source, limit) {
-    // The system's gallery picker needs no permission; only the camera does.
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
-    const { assets } = await (source === 'camera'
-      ? launchCameraAsync({ mediaTypes: 'images' })
+  // The system's gallery picker needs no permission.
+  pick: (source, limit) =>
+    source === 'camera'
+      ? photograph()
       : launchImageLibraryAsync({
           mediaTypes: 'images',
           allowsMultipleSelection: limit > 1,
           selectionLimit: limit,
-        }));
-    return assets?.map(({ uri }) => uri) ?? [];
+        }).then(urisOf),
+
+  async pickedBeforeRestart() {
+    const pending = await getPendingResultAsync();
+    return pending && 'assets' in pending ? urisOf(pending) : [];
   },
 
   // Decoding applies the EXIF orientation, and encoding writes no EXIF, so no location either.
   async toReportJpeg(uri) {
     const context = ImageManipulator.manipulate(uri);
     const held: { release(): void }[] = [context];
+    async function render() {
+      const image = await context.renderAsync();
+      held.push(image);
+      return image;
+    }
+
     try {
-      const original = await context.renderAsync();
-      held.push(original);
+      const original = await render().catch(() => null);
+      if (!original) return null;
       const side = original.width >= original.height ? 'width' : 'height';
-      const shrunk = await context
-        .resize({ [side]: Math.min(original[side], LONG_SIDE) })
-        .renderAsync();
-      held.push(shrunk);
-      return await encodeWithinBudget(shrunk);
+      return await encodeWithinBudget((longSide) => {
+        context.resize({ [side]: Math.min(original[side], longSide) });
+        return render();
+      });
     } finally {
       held.forEach((native) => native.release());
+      // The picker's copy still holds the location, and would outlive a deleted audit.
+      discardCached(uri);
     }
   },
 };

@@ -14,9 +14,12 @@ const margins = {
   left: PAGE_MARGIN_PT,
 };
 
+// Left unset, Android's web view would print at the phone's text size.
+const textZoom = 100;
+
 export const devicePrinter: Printer = {
   async printToPdf(html, path) {
-    const { uri } = await printToFileAsync({ html, margins, ...A4_POINTS });
+    const { uri } = await printToFileAsync({ html, margins, textZoom, ...A4_POINTS });
     await replaceFile(path, (partial) => new File(uri).move(partial));
   },
 };

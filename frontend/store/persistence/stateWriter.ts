@@ -1,48 +1,62 @@
+import type { Audit } from '@prumo/domain/models/audit';
+import { keepCopy } from '../../services/auditCopies';
 import { auditPaths } from '../../services/auditFiles';
 import type { FileStore } from '../../services/fileStore';
 import { writeStored } from '../../services/storedJson';
-import { type SavedState, slicePath } from './loadSavedState';
+import { type LoadedState, type SavedState, slicePath } from './loadSavedState';
 import { savedSchemas } from './savedSlices';
 
 /**
- * Returns a function that brings the files up to a state, writing only the audits and slices that
- * differ from what is on disk. It tells whether all went well; what failed is tried on the next call.
+ * Returns a function that brings the files up to date, writing only the audits and slices that differ
+ * from what is on disk. It tells whether all went well; what failed is tried on the next call.
  */
-export function createStateWriter(files: FileStore, loaded: SavedState) {
-  const onDisk: SavedState = { ...loaded, audits: { ...loaded.audits } };
+export function createStateWriter(
+  files: FileStore,
+  { saved, halfDeleted }: LoadedState,
+  currentState: () => SavedState,
+) {
+  const slicesOnDisk = { ...saved };
+  /** Undefined stands for an audit that has files, in no known state. */
+  const auditsOnDisk = new Map<string, Audit | undefined>(Object.entries(saved.audits));
+  for (const id of halfDeleted) auditsOnDisk.set(id, undefined);
 
-  async function saveAudit(id: string, { audits }: SavedState) {
+  async function saveAudit(audit: Audit) {
+    const before = auditsOnDisk.get(audit.id);
+    auditsOnDisk.set(audit.id, undefined);
+    await writeStored(files, auditPaths(audit.id).record, audit);
+    await keepCopy(files, audit, before).catch(() => undefined);
+    auditsOnDisk.set(audit.id, audit);
+  }
+
+  async function deleteAudit(id: string) {
     const { record, folder } = auditPaths(id);
-    const audit = audits[id];
-    if (audit) {
-      await writeStored(files, record, audit);
-      onDisk.audits[id] = audit;
-    } else {
-      await files.remove(record);
-      await files.removeFolder(folder);
-      delete onDisk.audits[id];
-    }
+    // The mark has the next launch finish the job. A disk too full for it must still allow deleting.
+    await writeStored(files, record, null).catch(() => files.remove(record));
+    await files.removeFolder(folder);
+    await files.remove(record);
+    auditsOnDisk.delete(id);
   }
 
-  async function saveSlice(name: string, state: SavedState) {
-    await writeStored(files, slicePath(name), state[name]);
-    onDisk[name] = state[name];
+  async function saveSlice(name: string, slice: unknown) {
+    await writeStored(files, slicePath(name), slice);
+    slicesOnDisk[name] = slice;
   }
 
-  async function saveChanges(state: SavedState) {
-    const auditIds = new Set([...Object.keys(state.audits), ...Object.keys(onDisk.audits)]);
+  async function saveChanges() {
+    const state = currentState();
     const results = await Promise.allSettled([
-      ...[...auditIds]
-        .filter((id) => state.audits[id] !== onDisk.audits[id])
-        .map((id) => saveAudit(id, state)),
+      ...[...auditsOnDisk.keys()].filter((id) => !state.audits[id]).map(deleteAudit),
+      ...Object.values(state.audits)
+        .filter((audit) => audit !== auditsOnDisk.get(audit.id))
+        .map(saveAudit),
       ...Object.keys(savedSchemas)
-        .filter((name) => state[name] !== onDisk[name])
-        .map((name) => saveSlice(name, state)),
+        .filter((name) => state[name] !== slicesOnDisk[name])
+        .map((name) => saveSlice(name, state[name])),
     ]);
     return results.every(({ status }) => status === 'fulfilled');
   }
 
   // One at a time, so that an older state never lands on top of a newer one.
   let latest = Promise.resolve(true);
-  return (state: SavedState) => (latest = latest.then(() => saveChanges(state)));
+  return () => (latest = latest.then(saveChanges));
 }

@@ -58,6 +58,12 @@ export function firstGap(audit: Audit): number | null {
   return index < 0 ? null : index;
 }
 
+/** Where a draft opens: at the furthest answer, or once the last item has one, at what is missing. */
+export function resumeIndex(audit: Audit): number {
+  const furthest = audit.answers.map(Boolean).lastIndexOf(true);
+  return furthest < audit.answers.length - 1 ? Math.max(furthest, 0) : (firstGap(audit) ?? 0);
+}
+
 export function finishAudit(audit: Audit): Audit {
   if (audit.status === 'finished' || firstGap(audit) !== null) return audit;
   const { score } = tally(audit.answers);

@@ -1,25 +1,24 @@
-import type { AuditItem } from '@prumo/domain/models/audit';
 import { formatDay } from '@prumo/domain/rules/dates';
 import { IconButton } from '@prumo/ui/fields/IconButton';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { AuditItemCard } from '../../components/cards/AuditItemCard';
 import { WithAuditItems } from '../../components/lists/WithAuditItems';
 import { AuditProgressBar } from '../../components/navigation/AuditProgressBar';
 import { useAuditHeading } from '../../hooks/audits/useAuditHeading';
+import { useAuditScroll } from '../../hooks/audits/useAuditScroll';
 import { useFinishAudit } from '../../hooks/audits/useFinishAudit';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 
 export function AuditRunScreen({ route, navigation }: ScreenProps<'AuditRun'>) {
   const { auditId } = route.params;
   const heading = useAuditHeading(auditId);
-  const list = useRef<FlashListRef<AuditItem>>(null);
+  const scroll = useAuditScroll(auditId, route.params.index);
   const [showGaps, setShowGaps] = useState(false);
-  const finish = useFinishAudit(auditId, (index) => {
+  const finish = useFinishAudit(auditId, (index, missing) => {
     setShowGaps(true);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+    scroll.toGap(index, missing);
   });
   if (!heading) return null;
 
@@ -42,7 +41,8 @@ export function AuditRunScreen({ route, navigation }: ScreenProps<'AuditRun'>) {
       {(items) => (
         <>
           <ListPage
-            ref={list}
+            ref={scroll.list}
+            onLoad={scroll.resume}
             header={title}
             items={items}
             keyOf={({ id }) => id}
@@ -57,7 +57,12 @@ export function AuditRunScreen({ route, navigation }: ScreenProps<'AuditRun'>) {
               />
             )}
           />
-          <AuditProgressBar auditId={auditId} total={items.length} onFinish={finish} />
+          <AuditProgressBar
+            auditId={auditId}
+            items={items}
+            onJump={scroll.toItem}
+            onFinish={finish}
+          />
         </>
       )}
     </WithAuditItems>

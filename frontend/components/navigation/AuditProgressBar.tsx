@@ -1,10 +1,14 @@
+import type { AuditItem } from '@prumo/domain/models/audit';
 import { tally } from '@prumo/domain/rules/audit';
 import { Meter } from '@prumo/ui/feedback/Meter';
 import { Button } from '@prumo/ui/fields/Button';
+import { IconButton } from '@prumo/ui/fields/IconButton';
 import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
+import { useState } from 'react';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { AuditSectionsDialog } from '../modals/AuditSectionsDialog';
 
 interface ProgressProps {
   auditId: string;
@@ -21,19 +25,43 @@ function Progress({ auditId, total }: ProgressProps) {
   );
 }
 
-interface AuditProgressBarProps extends ProgressProps {
+interface AuditProgressBarProps {
+  auditId: string;
+  items: readonly AuditItem[];
+  onJump: (index: number) => void;
   onFinish: () => void;
 }
 
-export function AuditProgressBar({ onFinish, ...progress }: AuditProgressBarProps) {
+export function AuditProgressBar({ auditId, items, onJump, onFinish }: AuditProgressBarProps) {
+  const [choosing, setChoosing] = useState(false);
+
+  function jump(index: number) {
+    setChoosing(false);
+    onJump(index);
+  }
+
   return (
     <BottomBar>
-      <Row gap="lg">
+      <Row>
+        <IconButton
+          tonal
+          icon="format-list-bulleted"
+          label="Ir para uma seção"
+          onPress={() => setChoosing(true)}
+        />
         <Stack gap="xs" grow>
-          <Progress {...progress} />
+          <Progress auditId={auditId} total={items.length} />
         </Stack>
-        <Button icon="flag-checkered" label="Concluir" onPress={onFinish} />
+        <Button label="Concluir" onPress={onFinish} />
       </Row>
+      {choosing && (
+        <AuditSectionsDialog
+          auditId={auditId}
+          items={items}
+          onChoose={jump}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </BottomBar>
   );
 }

@@ -7,7 +7,10 @@ import { useAppNavigation } from '../useAppNavigation';
 import { useAppStore } from '../useAppStore';
 
 /** Finishes the audit and opens its report, or else hands the first item in the way to `showGap`. */
-export function useFinishAudit(auditId: string, showGap: (index: number) => void) {
+export function useFinishAudit(
+  auditId: string,
+  showGap: (index: number, missing: 'answer' | 'dueDate') => void,
+) {
   const { dispatch, getState } = useAppStore();
   const navigation = useAppNavigation();
   const toast = useToast();
@@ -23,11 +26,12 @@ export function useFinishAudit(auditId: string, showGap: (index: number) => void
       return;
     }
     const unanswered = audit.answers.length - tally(audit.answers).answered;
-    const task =
-      unanswered > 0
-        ? `responda ${countOf(unanswered, 'item', 'itens')}`
-        : `corrija o prazo do item ${gap + 1}`;
-    toast(`Para concluir, ${task}.`, 'error');
-    showGap(gap);
+    const missing = audit.answers[gap] === null ? 'answer' : 'dueDate';
+    const tasks = {
+      answer: `responda ${countOf(unanswered, 'item', 'itens')}`,
+      dueDate: `corrija o prazo do item ${gap + 1}`,
+    };
+    toast(`Para concluir, ${tasks[missing]}.`, 'error');
+    showGap(gap, missing);
   };
 }

@@ -2,12 +2,13 @@ import { Refusal } from '@prumo/domain/dtos/errors';
 import { layOutPage } from './layout/layOutPage';
 import { hasInk } from './layout/lines';
 import { dropRunningText, type LaidOutPage } from './layout/runningText';
+import { NR_PDF_MAX_BYTES } from './limits';
 import { readHeader } from './markup/header';
 import { renderMarkup } from './markup/renderMarkup';
 import { type Box, heightOf, widthOf } from './pdf/geometry';
 import { type Page, readPages } from './pdf/readPages';
 
-export const NR_PDF_MAX_BYTES = 30 * 1024 * 1024;
+export { NR_PDF_MAX_BYTES };
 
 /** A picture that covers this share of a page is a scan of it. */
 const SCAN_COVERAGE = 0.85;

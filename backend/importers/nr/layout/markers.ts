@@ -20,7 +20,7 @@ const ROMAN = '(?=[IVXL])(?:XL|L?X{0,3})(?:IX|IV|V?I{0,3})';
 
 export const ALINEA = /^([a-z])\1?((\.?\d{1,2})*\s?\)|(\.\d{1,2})+ [-–] )/;
 export const INCISO = new RegExp(`^${ROMAN}(?: ?\\.(?!\\d|[A-Z]\\.)|\\)| ?[-–] )`);
-export const BULLET = /^[-–•●▪■➢✓] ?\p{L}/u;
+const BULLET = /^[-–•●▪■➢✓] ?\p{L}/u;
 
 /** The number that a text starts with, if it has the form of an item's. */
 export function readItemNumber({ text, spans }: Text): ItemNumber | null {

@@ -1,4 +1,4 @@
-export interface Style {
+interface Style {
   bold: boolean;
   italic: boolean;
   struck: boolean;

@@ -8,7 +8,7 @@ const ASCENT = 0.75;
 const DESCENT = 0.2;
 
 /** The PDF graphics state, as far as it places text and lines. */
-export interface Pen {
+interface Pen {
   matrix: Matrix;
   clip: Box;
   fillsWhite: boolean;

@@ -115,12 +115,18 @@ export async function readDrawing(page: PDFPageProxy): Promise<Drawing> {
   };
 
   fnArray.forEach((operator, at) => operators[operator]?.(...((operands[at] ?? []) as never[])));
+  // After an error pdf.js gives what it has read so far, which leaves the page's groups open.
+  if (savedPens.length + contentIds.length > 0) throw new Error('The page stops short.');
   return drawing;
 }
 
 async function loadFonts(page: PDFPageProxy, ids: Set<string>) {
   const load = async (id: string) => {
-    const font = await new Promise<LoadedFont>((resolve) => page.commonObjs.get(id, resolve));
+    const font = await new Promise<LoadedFont | string>((resolve) =>
+      page.commonObjs.get(id, resolve),
+    );
+    // For a font that it cannot read, pdf.js gives the reason, and then paints none of its text.
+    if (typeof font === 'string') throw new Error(font);
     return [id, describeFont(font)] as const;
   };
   return new Map(await Promise.all([...ids].map(load)));

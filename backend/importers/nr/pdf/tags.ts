@@ -1,12 +1,12 @@
 /** A node of a page's structure tree, as pdf.js gives it. */
-export interface TagNode {
+interface TagNode {
   role?: string;
   id?: string;
   children?: TagNode[];
 }
 
 /** Rows of cells, each cell being the ids of its content. */
-export type TableTags = number[][][];
+type TableTags = number[][][];
 
 export interface PageTags {
   /** For each content id, the first id of its paragraph. */

@@ -16,7 +16,7 @@ import { anyBetween, Borders } from './borders';
 /** In points: borders this near each other meet, or are one double line. */
 const JOINT = 3;
 
-export interface Grid extends Box {
+interface Grid extends Box {
   /** The box of the cell that covers each slot. */
   slots: Box[][];
 }

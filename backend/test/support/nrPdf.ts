@@ -82,7 +82,8 @@ export const columns = (lefts: number[], rows: string[][]) => (pdf: Pdf) => {
   pdf.y += LINE_HEIGHT;
 };
 
-function put(pdf: Pdf, text: string, left: number, baseline: number) {
+/** Sets text at a place, and leaves the cursor where it was. */
+export function put(pdf: Pdf, text: string, left: number, baseline: number) {
   const { x, y } = pdf;
   pdf.text(text, left, baseline, { lineBreak: false, baseline: 'alphabetic' });
   Object.assign(pdf, { x, y });

@@ -1,10 +1,18 @@
 import { editorTaskSchema } from '@prumo/domain/dtos/editorTask';
 import { z } from 'zod';
+import { findChecklistTasks } from '../../services/checklists';
+import { findNrTasks } from '../../services/nrs/tasks';
 import { findDailyTalkTasks } from '../../services/resources/dailyTalks';
 import { findPollTasks, findTalkTasks } from '../../services/talks/talkTasks';
 import type { Controller } from '../controller';
 
-const TASK_FINDERS = [findPollTasks, findTalkTasks, findDailyTalkTasks];
+const TASK_FINDERS = [
+  findPollTasks,
+  findTalkTasks,
+  findNrTasks,
+  findChecklistTasks,
+  findDailyTalkTasks,
+];
 
 export const tasksController: Controller = async (app, { context }) => {
   const schema = { summary: 'What needs doing', response: { 200: z.array(editorTaskSchema) } };

@@ -4,6 +4,8 @@ import { Button, ButtonRow } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { DailyTalkCard } from '../../components/cards/DailyTalkCard';
+import { NextTalkCard } from '../../components/cards/NextTalkCard';
+import { OpenPollCard } from '../../components/cards/OpenPollCard';
 import { LatestNews } from '../../components/lists/LatestNews';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
@@ -41,6 +43,8 @@ export function HomeScreen() {
           onPress={() => navigate('CaLookup')}
         />
       </ButtonRow>
+      <OpenPollCard />
+      <NextTalkCard />
       <LatestNews />
     </Page>
   );

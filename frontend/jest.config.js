@@ -19,10 +19,15 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     rootDir: __dirname,
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    clearMocks: true,
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     // Only each library's native half is replaced, so its own JavaScript runs in the tests.
     moduleNameMapper: {
       '/ExpoFileSystem$': '<rootDir>/test/support/native/fileSystem.ts',
+      '/ExponentImagePicker$': '<rootDir>/test/support/native/imagePicker.ts',
+      '/NativeImageManipulatorModule$': '<rootDir>/test/support/native/imageManipulator.ts',
+      '/(ExponentPrint|SharingNativeModule|ExpoIntentLauncher)$':
+        '<rootDir>/test/support/native/otherApps.ts',
     },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
   })),

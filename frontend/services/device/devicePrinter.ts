@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { PAGE_MARGIN_PT } from '../report/reportStyles';
 import type { Printer } from '../services';
-import { replaceFile } from './deviceFiles';
+import { discardCached, replaceFile } from './deviceFiles';
 
 const A4_POINTS = { width: 595, height: 842 };
 
@@ -20,6 +20,8 @@ const textZoom = 100;
 export const devicePrinter: Printer = {
   async printToPdf(html, path) {
     const { uri } = await printToFileAsync({ html, margins, textZoom, ...A4_POINTS });
-    await replaceFile(path, (partial) => new File(uri).move(partial));
+    await replaceFile(path, (partial) => new File(uri).move(partial)).finally(() =>
+      discardCached(uri),
+    );
   },
 };

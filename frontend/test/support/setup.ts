@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { disk } from './disk';
 import { downloads } from './native/fileSystem';
+import { resetPicker } from './native/imagePicker';
 
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -10,5 +11,6 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 beforeEach(async () => {
   disk.reset();
   downloads.clear();
+  resetPicker();
   await AsyncStorage.clear();
 });

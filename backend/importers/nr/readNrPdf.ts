@@ -1,8 +1,8 @@
 import { Refusal } from '@prumo/domain/dtos/errors';
+import { NR_PDF_MAX_BYTES, NR_PDF_TOO_LARGE } from '@prumo/domain/dtos/nrEditing';
 import { layOutPage } from './layout/layOutPage';
 import { hasInk } from './layout/lines';
 import { dropRunningText, type LaidOutPage } from './layout/runningText';
-import { NR_PDF_MAX_BYTES } from './limits';
 import { readHeader } from './markup/header';
 import { renderMarkup } from './markup/renderMarkup';
 import { type Box, heightOf, widthOf } from './pdf/geometry';
@@ -32,7 +32,7 @@ export interface NrDocument {
  */
 export async function readNrPdf(bytes: Uint8Array): Promise<NrDocument> {
   if (bytes.length > NR_PDF_MAX_BYTES) {
-    throw new Refusal('too_large', 'O PDF passa do limite de 30 MB.');
+    throw new Refusal('too_large', NR_PDF_TOO_LARGE);
   }
   const pages: LaidOutPage[] = [];
   for await (const page of readPages(bytes)) {

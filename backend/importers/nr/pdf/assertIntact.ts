@@ -1,9 +1,9 @@
 import { inflateSync } from 'node:zlib';
 import { Refusal } from '@prumo/domain/dtos/errors';
-import { NR_PDF_MAX_UNPACKED_BYTES } from '../limits';
 
 /** How far from each end of the file a PDF's opening and closing marks may be. */
 const MARK_REACH = 1024;
+const MAX_UNPACKED_BYTES = 256 * 1024 * 1024;
 const PACKED_STREAM = /\/Filter[\s[]*\/FlateDecode(?:(?!endobj).){0,1000}?stream\r?\n/gs;
 
 export const damaged = (cause?: unknown) =>
@@ -23,7 +23,7 @@ export function assertIntact(bytes: Uint8Array) {
     throw new Refusal('invalid_file', 'O PDF está protegido por senha. Envie o arquivo oficial.');
   }
 
-  let room = NR_PDF_MAX_UNPACKED_BYTES;
+  let room = MAX_UNPACKED_BYTES;
   for (const { index, 0: opening } of text.matchAll(PACKED_STREAM)) {
     try {
       // Unlike pdf.js, zlib checks each stream against its checksum.

@@ -1,10 +1,11 @@
 import { Refusal } from '@prumo/domain/dtos/errors';
 import { getDocument, VerbosityLevel } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import { NR_PDF_MAX_PAGES } from '../limits';
 import { assertIntact, damaged } from './assertIntact';
 import type { Drawing } from './drawing';
 import { readDrawing } from './readDrawing';
 import { type PageTags, readTags } from './tags';
+
+const MAX_PAGES = 1000;
 
 export interface Page extends Drawing {
   number: number;
@@ -24,7 +25,7 @@ export async function* readPages(bytes: Uint8Array): AsyncGenerator<Page> {
   });
   try {
     const pdf = await loading.promise;
-    if (pdf.numPages > NR_PDF_MAX_PAGES) {
+    if (pdf.numPages > MAX_PAGES) {
       throw new Refusal('too_large', 'O PDF passa do limite de 1.000 páginas.');
     }
     for (let number = 1; number <= pdf.numPages; number++) {

@@ -3,6 +3,8 @@ import { IconAvatar } from '@prumo/ui/cards/IconAvatar';
 import { Button, ButtonRow } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import { Stack } from '@prumo/ui/layouts/Stack';
+import { useState } from 'react';
 import { DailyTalkCard } from '../../components/cards/DailyTalkCard';
 import { NextTalkCard } from '../../components/cards/NextTalkCard';
 import { OpenPollCard } from '../../components/cards/OpenPollCard';
@@ -30,22 +32,26 @@ function Greeting() {
 /** Each card loads for itself, so one that fails blanks no other. */
 export function HomeScreen() {
   const { navigate } = useAppNavigation();
+  // A card asks the server when it appears, so a pull only has to draw them anew.
+  const [pulls, setPulls] = useState(0);
   return (
-    <Page>
+    <Page load={{ status: 'ready', refreshing: false, refresh: () => setPulls(pulls + 1) }}>
       <Greeting />
-      <DailyTalkCard />
-      <ButtonRow>
-        <Button icon="plus" label="Nova auditoria" onPress={() => navigate('NewAudit')} />
-        <Button
-          variant="outlined"
-          icon="hard-hat"
-          label="Consultar CA"
-          onPress={() => navigate('CaLookup')}
-        />
-      </ButtonRow>
-      <OpenPollCard />
-      <NextTalkCard />
-      <LatestNews />
+      <Stack key={pulls} gap="lg">
+        <DailyTalkCard />
+        <ButtonRow>
+          <Button icon="plus" label="Nova auditoria" onPress={() => navigate('NewAudit')} />
+          <Button
+            variant="outlined"
+            icon="hard-hat"
+            label="Consultar CA"
+            onPress={() => navigate('CaLookup')}
+          />
+        </ButtonRow>
+        <OpenPollCard />
+        <NextTalkCard />
+        <LatestNews />
+      </Stack>
     </Page>
   );
 }

@@ -33,6 +33,12 @@ const GROUPS: Record<string, MenuRow[]> = {
   ],
   'Palestra do mês': [
     { screen: 'Poll', icon: 'poll', title: 'Enquete da semana', caption: 'Vote no próximo tema' },
+    {
+      screen: 'Race',
+      icon: 'flag-checkered',
+      title: 'Corrida do mês',
+      caption: 'Qual tema está vencendo',
+    },
     { screen: 'Talks', icon: 'presentation', title: 'Palestras', caption: 'Agenda e gravações' },
   ],
   Mercado: [

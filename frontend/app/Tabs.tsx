@@ -2,6 +2,7 @@ import { AboveTabBar } from '@prumo/ui/layouts/useScrollFrame';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/navigation/TabBar';
 import { useNrAnnouncements } from '../hooks/nrs/useNrAnnouncements';
+import { useInterruptedPhotos } from '../hooks/audits/useInterruptedPhotos';
 import type { TabRoutes } from '../hooks/useAppNavigation';
 import { AuditsScreen } from './audits/AuditsScreen';
 import { HomeScreen } from './home/HomeScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
   useNrAnnouncements();
+  useInterruptedPhotos();
   return (
     <AboveTabBar value>
       <Tab.Navigator

@@ -11,7 +11,7 @@ export type Routes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   NewAudit: undefined;
-  AuditRun: { auditId: string };
+  AuditRun: { auditId: string; index?: number };
   AuditDetails: { auditId: string };
   Report: { auditId: string };
 

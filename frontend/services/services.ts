@@ -4,17 +4,9 @@ import type { Billing } from './billing';
 import type { Downloader } from './downloader';
 import type { FileStore } from './fileStore';
 import type { HtmlViewProps } from './htmlView';
+import type { Photos } from './photos';
 import type { PushChannel } from './pushChannel';
 import type { ServerClient } from './serverClient';
-
-export type PhotoSource = 'camera' | 'gallery';
-
-export interface Photos {
-  /** Temporary addresses of what the user chose. Some pickers ignore the limit. */
-  pick(source: PhotoSource, limit: number): Promise<string[] | 'denied'>;
-  /** An upright, small JPEG with no location data, in base64. Rejects what is no image. */
-  toReportJpeg(uri: string): Promise<string>;
-}
 
 export interface Printer {
   /** Saves an A4 PDF of the page under a storage path. */

@@ -27,6 +27,8 @@ interface ListPageProps<Item> {
   add?: AddButtonProps;
   paging?: PagingBarProps;
   ref?: Ref<FlashListRef<Item>>;
+  /** Called once the first rows are drawn and the list can be scrolled. */
+  onLoad?: () => void;
 }
 
 /** The frame of every list: one virtualised scroller whose loading, failed and empty states differ. */
@@ -54,6 +56,7 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
           key={paging?.page}
           {...useScrollFrame(load, add && ROOM_FOR_ADD_BUTTON)}
           ref={ref}
+        onLoad={props.onLoad}
           data={items ?? []}
           keyExtractor={keyOf}
           renderItem={renderRow}

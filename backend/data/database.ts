@@ -3,6 +3,7 @@ import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import { rootCause } from './databaseErrors';
 
 /** The connection pool, or a transaction on it. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -16,6 +17,8 @@ async function applyMigrations(pool: pg.Pool) {
     // Servers that start together take turns. Closing the connection frees the lock.
     await client.query("select pg_advisory_lock(hashtext('prumo migrations'))");
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_FOLDER });
+  } catch (cause) {
+    throw new Error(`The database could not be migrated: ${rootCause(cause).message}.`, { cause });
   } finally {
     client.release(true);
   }

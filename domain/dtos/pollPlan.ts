@@ -55,6 +55,10 @@ export const pollEditSchema = z.object({
   options: distinctThemes(themeSchema.extend({ id: uuid.optional() })),
 });
 
+/** Whether an edit only rewords: it adds, removes and moves no option. */
+export const hasSameOptions = (stored: { id: string }[], edited: { id?: string }[]) =>
+  stored.length === edited.length && stored.every(({ id }, index) => id === edited[index]?.id);
+
 /** A poll as editors see it, also before it opens. */
 export const editorPollSchema = pollSchema.extend({
   status: z.enum(['planned', ...pollSchema.shape.status.options]),

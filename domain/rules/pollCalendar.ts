@@ -41,3 +41,11 @@ export function monthsLeftToEditor(talks: { month: string }[], now: Date): strin
   const decided = new Set([raceMonthAt(now), monthOf(brasiliaDayOf(now))]);
   return [...decided].filter((month) => !talks.some((talk) => talk.month === month));
 }
+
+/** This week and the next four, any later one already planned, and always a free one to end with. */
+export function weeksToPlan(polls: { weekStart: string }[], now: Date): string[] {
+  const thisWeek = weekAt(now);
+  const planned = polls.map(({ weekStart }) => weekStart).filter((week) => week >= thisWeek);
+  const soon = [0, 1, 2, 3, 4].map((weeks) => addWeeks(thisWeek, weeks));
+  return [...new Set([...soon, ...planned, ...planned.map((week) => addWeeks(week, 1))])].sort();
+}

@@ -1,3 +1,4 @@
+import type { EditorPoll } from '../dtos/pollPlan';
 import type { Poll, PollOption, Standing } from '../models/poll';
 import type { Talk } from '../models/talk';
 
@@ -13,7 +14,7 @@ const byRank = (a: Standing, b: Standing) =>
   (a.firstWinWeek ?? '').localeCompare(b.firstWinWeek ?? '');
 
 /** Wins and votes by theme over one month's closed polls, the leader first. */
-export function standingsOf(polls: Poll[]): Standing[] {
+export function standingsOf(polls: (Poll | EditorPoll)[]): Standing[] {
   const closed = polls
     .filter(({ status }) => status === 'closed')
     .sort((a, b) => a.weekStart.localeCompare(b.weekStart));

@@ -1,6 +1,7 @@
 import { Refusal } from '@prumo/domain/dtos/errors';
 import {
   type EditorPoll,
+  hasSameOptions,
   type NewPoll,
   type PollEdit,
   themeKey,
@@ -78,11 +79,8 @@ function keptIds({ options: stored }: EditorPoll, edited: PollEdit['options']) {
     // Another theme gets another id, so a phone that still shows the old one cannot vote for it.
     return edited.map((option) => stored.find((old) => themeKey(old) === themeKey(option))?.id);
   }
-  const ids = edited.map(({ id }) => id);
-  if (ids.join() !== stored.map(({ id }) => id).join()) {
-    throw new Refusal('not_allowed', OPTIONS_LOCKED);
-  }
-  return ids;
+  if (!hasSameOptions(stored, edited)) throw new Refusal('not_allowed', OPTIONS_LOCKED);
+  return stored.map(({ id }) => id);
 }
 
 export const editPoll = (context: Context, pollId: string, { revision, options }: PollEdit) =>

@@ -59,7 +59,7 @@ const TALK_FIELDS = {
   speaker: 'Palestrante',
   credentials: 'Credenciais',
   day: 'Data',
-  time: 'Hora de Brasília',
+  time: 'Hora (Brasília)',
   durationMinutes: 'Duração em minutos',
   streamUrl: 'Link da transmissão',
   recordingUrl: 'Link da gravação',

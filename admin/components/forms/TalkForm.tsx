@@ -4,12 +4,10 @@ import { DetailLine } from '@prumo/ui/cards/DetailLine';
 import { RowCard } from '@prumo/ui/cards/RowCard';
 import { FormNumber, FormText } from '@prumo/ui/fields/formFields';
 import { Fieldset } from '@prumo/ui/layouts/Fieldset';
-import { Row } from '@prumo/ui/layouts/Stack';
 import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { useTalkForm } from '../../hooks/talks/useTalkForm';
 import { FormPage } from '../layouts/FormPage';
-import { TalkStartFields } from './TalkStartFields';
+import { BrasiliaTimeFields } from './BrasiliaTimeFields';
 
 const LINK_FIELD = {
   nullable: true,
@@ -65,13 +63,12 @@ export function TalkForm({ month, talk }: TalkFormProps) {
         />
       </Fieldset>
       <Fieldset legend="Quando">
-        <Row style={styles.sideBySide}>
-          <TalkStartFields
-            value={start.field.value ?? null}
-            error={start.fieldState.error?.message}
-            onChange={start.field.onChange}
-          />
-        </Row>
+        <BrasiliaTimeFields
+          label="Data"
+          value={start.field.value ?? null}
+          error={start.fieldState.error?.message}
+          onChange={start.field.onChange}
+        />
         <FormNumber
           control={control}
           name="durationMinutes"
@@ -92,5 +89,3 @@ export function TalkForm({ month, talk }: TalkFormProps) {
     </FormPage>
   );
 }
-
-const styles = StyleSheet.create({ sideBySide: { alignItems: 'flex-start' } });

@@ -2,9 +2,10 @@ import { isoDate } from '@prumo/domain/models/fields';
 import { brasiliaDayOf, brasiliaInstant, inBrasilia, timeOf } from '@prumo/domain/rules/dates';
 import { parseTimeOfDay } from '@prumo/domain/rules/timeOfDay';
 import { DateField } from '@prumo/ui/fields/DateField';
-import { TextField } from '@prumo/ui/fields/TextField';
-import { Stack } from '@prumo/ui/layouts/Stack';
+import { type FieldProps, TextField } from '@prumo/ui/fields/TextField';
+import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 type Typed = { day: string; time: string };
 
@@ -22,15 +23,16 @@ function valueOf({ day, time }: Typed): string | null {
   return clockTime && isDay(day) ? brasiliaInstant(day, clockTime).toISOString() : `${day} ${time}`;
 }
 
-interface TalkStartFieldsProps {
-  /** An instant, null when blank, or what was typed while that is neither, for the schema to refuse. */
-  value: string | null;
-  error?: string;
-  onChange: (value: string | null) => void;
-}
-
-/** A day and a time that are read on Brasília's clocks, whatever the browser's zone. */
-export function TalkStartFields({ value, error, onChange }: TalkStartFieldsProps) {
+/**
+ * A day and a time that are read on Brasília's clocks, whatever the browser's zone. The value is
+ * an instant, null when blank, or what was typed while that is neither, for the schema to refuse.
+ */
+export function BrasiliaTimeFields({
+  value,
+  error,
+  onChange,
+  ...dayField
+}: FieldProps<string | null>) {
   const [typed, setTyped] = useState(() => typedOf(value));
   const badTime = error !== undefined && value !== null && !parseTimeOfDay(typed.time);
 
@@ -41,10 +43,10 @@ export function TalkStartFields({ value, error, onChange }: TalkStartFieldsProps
   }
 
   return (
-    <>
+    <Row style={styles.row}>
       <Stack grow>
         <DateField
-          label="Data"
+          {...dayField}
           value={typed.day}
           error={badTime && isDay(typed.day) ? undefined : error}
           onChange={(day) => type({ day })}
@@ -52,7 +54,7 @@ export function TalkStartFields({ value, error, onChange }: TalkStartFieldsProps
       </Stack>
       <Stack grow>
         <TextField
-          label="Hora de Brasília"
+          label="Hora (Brasília)"
           placeholder="hh:mm"
           maxLength={6}
           value={typed.time}
@@ -60,6 +62,8 @@ export function TalkStartFields({ value, error, onChange }: TalkStartFieldsProps
           onChange={(time) => type({ time })}
         />
       </Stack>
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

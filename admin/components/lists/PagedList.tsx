@@ -54,6 +54,7 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
           </>
         }
       />
+      {/* ListPage's own paging remounts the header, which would take the focus from the search. */}
       {load.data && <PagingBar {...load.data} page={page} onChange={setPage} />}
     </>
   );

@@ -1,7 +1,7 @@
 import { RESOURCE_INPUTS, RESOURCE_NAMES, type ResourceName } from '@prumo/domain/dtos/resources';
 import { z } from 'zod';
 import { scheduleDailyTalks } from '../resources/dailyTalks';
-import { createRecords } from '../resources/writeRecords';
+import { addPublishedRecords } from '../resources/writeRecords';
 import type { ContentKind } from './contentKind';
 
 const undatedTalksSchema = z.array(RESOURCE_INPUTS['daily-talks'].omit({ date: true }));
@@ -12,9 +12,7 @@ export const contentKindOf = (name: ResourceName): ContentKind => ({
   store: (context, records) =>
     name === 'daily-talks'
       ? scheduleDailyTalks(context, undatedTalksSchema.parse(records))
-      : createRecords(context, name, z.array(RESOURCE_INPUTS[name]).parse(records), {
-          published: true,
-        }),
+      : addPublishedRecords(context, name, z.array(RESOURCE_INPUTS[name]).parse(records)),
 });
 
 // News and vacancies go stale, so none come with the product.

@@ -20,17 +20,29 @@ const explainDuplicate = (name: ResourceName) => (error: unknown) => {
   throw isUniqueViolation(error) ? new Refusal('duplicate', RESOURCES[name].duplicate) : error;
 };
 
-export const createRecords = <Name extends ResourceName>(
+const insertion = <Name extends ResourceName>(
   { db }: Context,
   name: Name,
   inputs: ResourceInput<Name>[],
+  published: boolean,
+) => {
+  const { table } = RESOURCES[name];
+  return db.insert(table).values(inputs.map((input) => ({ ...rowOf(name, input), published })));
+};
+
+export const createRecords = <Name extends ResourceName>(
+  context: Context,
+  name: Name,
+  inputs: ResourceInput<Name>[],
   { published }: Pick<RecordState, 'published'>,
-) =>
-  db
-    .insert(RESOURCES[name as ResourceName].table)
-    .values(inputs.map((input) => ({ ...rowOf(name, input), published })))
-    .returning()
-    .catch(explainDuplicate(name));
+) => insertion(context, name, inputs, published).returning().catch(explainDuplicate(name));
+
+/** Where an editor already has a record on the same date, the editor's stays. */
+export const addPublishedRecords = <Name extends ResourceName>(
+  context: Context,
+  name: Name,
+  inputs: ResourceInput<Name>[],
+) => insertion(context, name, inputs, true).onConflictDoNothing();
 
 /** Saves over the revision that the editor was looking at, and over no other. */
 export async function updateRecord<Name extends ResourceName>(

@@ -67,3 +67,9 @@ export async function publishRecord(server, resource, changes = {}) {
   if (status !== 201) throw new Error(`${resource}: ${body.message}`);
   return body;
 }
+
+/** What a phone gets of the resource; of a paged one, the first page. */
+export async function servedRecords(server, resource) {
+  const { body } = await server.get(resource === 'questions' ? '/quiz' : `/${resource}`);
+  return body.items ?? body;
+}

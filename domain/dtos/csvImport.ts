@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { checklistInputSchema } from '../models/checklist';
+import { checklistSchema } from '../models/checklist';
 import { uuid } from '../models/fields';
+import { questionSchema, tipSchema } from '../models/study';
 
 export const MAX_CSV_BYTES = 10 * 1024 * 1024;
 export const CSV_TOO_LARGE = 'O arquivo passa de 10 MB. Divida a planilha e importe cada parte.';
@@ -8,11 +9,20 @@ export const CSV_TOO_LARGE = 'O arquivo passa de 10 MB. Divida a planilha e impo
 export const studyCsvResourceSchema = z.enum(['questions', 'tips', 'terms']);
 export const csvResourceSchema = z.enum([...studyCsvResourceSchema.options, 'checklist-items']);
 
+export const DEFAULT_TOPIC_SCHEMAS: Partial<Record<StudyCsvResource, z.ZodType<string>>> = {
+  questions: questionSchema.shape.topic,
+  tips: tipSchema.shape.topic,
+};
+
 export const studyCsvOptionsSchema = z.object({
   /** For the rows that name no topic. */
   defaultTopic: z.string().default(''),
   publish: z.stringbool().default(false),
 });
+
+export const checklistTargetsSchema = z.array(
+  checklistSchema.pick({ id: true, version: true, nrId: true, title: true }),
+);
 
 /** An existing checklist, as the editor saw it, or else the NR and the title of a new one. */
 export const checklistCsvOptionsSchema = z.object({
@@ -20,7 +30,7 @@ export const checklistCsvOptionsSchema = z.object({
   version: z.coerce.number().int().optional(),
   /** Drops the checklist's items that the file lacks. Otherwise the file only adds. */
   replace: z.stringbool().default(false),
-  ...checklistInputSchema.pick({ nrId: true, title: true }).partial().shape,
+  ...checklistSchema.pick({ nrId: true, title: true }).partial().shape,
 });
 
 const placeSchema = z.object({
@@ -57,7 +67,7 @@ export const csvPreviewSchema = z.object({
   /** How many new rows need the default topic. */
   withoutTopic: z.int().optional(),
   /** What saving publishes: `version` is null when the checklist would stay as it is. */
-  checklist: z.object({ version: z.int().nullable(), dropped: z.array(z.string()) }).optional(),
+  checklist: z.object({ version: z.int().nullable(), dropped: z.array(rowTextSchema) }).optional(),
 });
 
 export const csvOutcomeSchema = z.object({

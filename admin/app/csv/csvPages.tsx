@@ -1,1 +1,4 @@
-export const csvPages = <></>;
+import { PageStack } from '../PageStack';
+import { CsvImportPage } from './CsvImportPage';
+
+export const csvPages = <PageStack.Screen name="CsvImport" component={CsvImportPage} />;

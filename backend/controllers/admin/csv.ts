@@ -1,5 +1,6 @@
 import {
   checklistCsvOptionsSchema,
+  checklistTargetsSchema,
   CSV_TOO_LARGE,
   csvOutcomeSchema,
   csvPreviewSchema,
@@ -10,6 +11,7 @@ import {
 import { Refusal } from '@prumo/domain/dtos/errors';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { listChecklists } from '../../services/checklists';
 import { importChecklistCsv, previewChecklistCsv } from '../../services/csv/checklistImport';
 import { importStudyCsv, previewStudyCsv } from '../../services/csv/studyImport';
 import type { Controller } from '../controller';
@@ -60,6 +62,17 @@ export const adminCsvController: Controller = async (app, { context }) => {
     },
     async (request) =>
       importStudyCsv(context, request.params.resource, await fileOf(request), request.query),
+  );
+
+  app.get(
+    '/csv/checklist-items/targets',
+    {
+      schema: {
+        summary: 'The checklists that a CSV file can go into',
+        response: { 200: checklistTargetsSchema },
+      },
+    },
+    () => listChecklists(context),
   );
 
   app.post(

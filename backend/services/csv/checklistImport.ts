@@ -41,7 +41,7 @@ function refuseTooMany(items: ItemInput[]) {
   const [issue] = checklistInputSchema.shape.items.safeParse(items).error?.issues ?? [];
   if (issue?.code !== 'too_big') return;
   const size = countOf(items.length, 'item', 'itens');
-  throw new Refusal('invalid_file', `O checklist ficaria com ${size}. ${issue.message}`);
+  throw new Refusal('not_allowed', `O checklist ficaria com ${size}. ${issue.message}`);
 }
 
 async function plan(context: Context, file: Buffer, options: ChecklistCsvOptions) {
@@ -61,7 +61,9 @@ async function plan(context: Context, file: Buffer, options: ChecklistCsvOptions
   }
 
   const kept = new Map(items.map(fingerprint));
-  const dropped = current.filter((item) => !kept.has(fingerprint(item)[0])).map(({ text }) => text);
+  const dropped = current
+    .filter((item) => !kept.has(fingerprint(item)[0]))
+    .map(checklistItemSheet.describe);
   const version = changes ? (target?.version ?? 0) + 1 : null;
   return { target, items, changes, preview: { ...read.preview, checklist: { version, dropped } } };
 }

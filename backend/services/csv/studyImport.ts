@@ -1,13 +1,12 @@
-import type {
-  CsvOutcome,
-  CsvPreview,
-  StudyCsvOptions,
-  StudyCsvResource,
+import {
+  type CsvOutcome,
+  type CsvPreview,
+  DEFAULT_TOPIC_SCHEMAS,
+  type StudyCsvOptions,
+  type StudyCsvResource,
 } from '@prumo/domain/dtos/csvImport';
 import { Refusal } from '@prumo/domain/dtos/errors';
-import { questionSchema, tipSchema } from '@prumo/domain/models/study';
 import { gt } from 'drizzle-orm';
-import type { z } from 'zod';
 import { questions, terms, tips } from '../../data/tables/study';
 import {
   fingerprintOf,
@@ -32,12 +31,11 @@ type StudyRecord = StudyTable['$inferInsert'];
 interface StudyKind {
   table: StudyTable;
   sheet: Sheet<StudyRecord>;
-  topicSchema?: z.ZodType<string>;
 }
 
 const KINDS: Record<StudyCsvResource, StudyKind> = {
-  questions: { table: questions, sheet: questionSheet, topicSchema: questionSchema.shape.topic },
-  tips: { table: tips, sheet: tipSheet, topicSchema: tipSchema.shape.topic },
+  questions: { table: questions, sheet: questionSheet },
+  tips: { table: tips, sheet: tipSheet },
   terms: { table: terms, sheet: termSheet },
 };
 
@@ -62,7 +60,8 @@ async function storedFingerprints({ db }: Context, { table, sheet }: StudyKind) 
 const plan = async (context: Context, kind: StudyKind, file: Buffer) =>
   planImport(kind.sheet, file, await storedFingerprints(context, kind));
 
-function withTopic({ topicSchema }: StudyKind, records: StudyRecord[], defaultTopic: string) {
+function withTopic(resource: StudyCsvResource, records: StudyRecord[], defaultTopic: string) {
+  const topicSchema = DEFAULT_TOPIC_SCHEMAS[resource];
   if (!topicSchema || !records.some(lacksTopic)) return records;
   const { data: topic, error } = topicSchema.safeParse(defaultTopic);
   if (error) {
@@ -88,11 +87,10 @@ export function importStudyCsv(
   file: Buffer,
   { defaultTopic, publish }: StudyCsvOptions,
 ): Promise<CsvOutcome> {
-  const kind = KINDS[resource];
   return oneAtATime(context, resource, async (transaction) => {
-    const { preview, newItems } = await plan(transaction, kind, file);
+    const { preview, newItems } = await plan(transaction, KINDS[resource], file);
     refuseProblems(preview);
-    const records = withTopic(kind, newItems, defaultTopic);
+    const records = withTopic(resource, newItems, defaultTopic);
     for (let start = 0; start < records.length; start += ROWS_A_QUERY) {
       const batch = records.slice(start, start + ROWS_A_QUERY);
       await createRecords(transaction, resource, batch, { published: publish });

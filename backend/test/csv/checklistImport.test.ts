@@ -55,7 +55,7 @@ test('replacing announces what it drops and changes, and repeats as nothing', as
   const rows = [TRAINED, AUTHORISED.with(4, '3')];
   expect(await preview(server, rows, options)).toMatchObject({
     counts: { new: 1, changed: 1 },
-    checklist: { version: 2, dropped: ['Há ancoragem?'] },
+    checklist: { version: 2, dropped: [{ title: 'Há ancoragem?' }] },
   });
   expect((await save(server, rows, options)).body).toEqual({ added: 1, version: 2 });
   expect((await save(server, rows, options)).body).toEqual({ added: 0 });

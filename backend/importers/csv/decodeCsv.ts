@@ -7,10 +7,9 @@ const SAVE_AS_CSV =
 
 // A zip (.xlsx, .ods) and an Office compound file (.xls), whatever the file is named.
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
-// A NUL, a PDF, or the HTML and XML that some systems export as ".xls".
-const NOT_CSV = /\0|^%PDF-|^\s{0,9}<(\?xml|!doctype|html|table)/i;
+// Binary data, a PDF, or the HTML and XML that some systems export as ".xls".
+const NOT_CSV = /^[^]{0,16}\0|^%PDF-|^\s{0,9}<(\?xml|!doctype|html|table)/i;
 
-/** The file's text, with every line ending as `\n`. */
 export function decodeCsv(bytes: Buffer): string {
   if (WORKBOOK_SIGNATURES.includes(bytes.toString('hex', 0, 4))) {
     const cause = 'Este arquivo é uma planilha (.xlsx, .xls ou .ods), e não um CSV.';
@@ -21,5 +20,5 @@ export function decodeCsv(bytes: Buffer): string {
     throw new Refusal('invalid_file', `Este arquivo não é um CSV. ${SAVE_AS_CSV}`);
   }
   if (text.trim() === '') throw new Refusal('invalid_file', 'O arquivo está vazio.');
-  return text.replace(/\r\n?/g, '\n');
+  return text;
 }

@@ -3,6 +3,7 @@ import type { CsvColumn } from '@prumo/domain/rules/csvColumns';
 import { placeLabel } from '@prumo/domain/rules/csvPlace';
 import { foldText } from '@prumo/domain/rules/text';
 import { type SplitRow, splitRows } from './splitRows';
+import { theColumns } from './wording';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const SEARCHED_BYTES = 64 * 1024;
@@ -16,9 +17,6 @@ export interface Header extends SplitRow {
 
 const nameKey = (name: string) => foldText(name).replace(/[^a-z0-9]/g, '');
 
-const listOf = (columns: CsvColumn[]) =>
-  new Intl.ListFormat('pt-BR').format(columns.map(({ label }) => `“${label}”`));
-
 function positionsIn({ cells }: SplitRow, columns: CsvColumn[]): Header['positions'] {
   const keys = cells.map(nameKey);
   return new Map(
@@ -31,9 +29,10 @@ function positionsIn({ cells }: SplitRow, columns: CsvColumn[]): Header['positio
 }
 
 function faultOf({ cells, positions }: Header, required: CsvColumn[]) {
-  const missing = required.filter((column) => !positions.has(column));
-  if (missing.length === 1) return `falta a coluna ${listOf(missing)} no cabeçalho.`;
-  if (missing.length > 1) return `faltam as colunas ${listOf(missing)} no cabeçalho.`;
+  const missing = required.filter((column) => !positions.has(column)).map(({ label }) => label);
+  if (missing.length > 0) {
+    return `${missing.length === 1 ? 'falta' : 'faltam'} ${theColumns(missing)} no cabeçalho.`;
+  }
   const keys = cells.map(nameKey);
   const doubled = [...positions.values()].find((at) => keys.includes(keys[at] ?? '', at + 1));
   return doubled === undefined
@@ -55,7 +54,8 @@ export async function findHeader(text: Buffer, columns: CsvColumn[]): Promise<He
 
   const required = columns.filter((column) => column.required);
   if (!best) {
-    const advice = `O arquivo precisa de uma linha com as colunas ${listOf(required)}, como no modelo.`;
+    const needed = theColumns(required.map(({ label }) => label));
+    const advice = `O arquivo precisa de uma linha com ${needed}, como no modelo.`;
     throw new Refusal('invalid_file', `Cabeçalho não encontrado. ${advice}`);
   }
   const fault = faultOf(best, required);

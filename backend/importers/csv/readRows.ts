@@ -4,15 +4,12 @@ import { decodeCsv } from './decodeCsv';
 import { findHeader, type Header } from './findHeader';
 import type { Cells, Sheet } from './sheet';
 import { type SplitRow, splitRows } from './splitRows';
+import { quoted, theColumns } from './wording';
 
-const QUOTED_LENGTH = 40;
 // A lost character, UTF-8 once read as Windows-1252, or the accents of an MS-DOS or Macintosh CSV.
 const GARBLED = /[\ufffd\x80-\x9f]|Ã[¡¢£§©ª³µº]|\p{L}[‡‚‹Æ]\p{L}|\p{Ll}Ž/u;
 
 type Reading<Item> = { item: Item } | { annulled: CsvRowText } | { problem: string };
-
-const quoted = (text: string) =>
-  `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”`;
 
 function shapeProblem({ cells, unclosedQuote }: SplitRow, header: Header) {
   if (unclosedQuote) return 'Uma célula abre aspas (") e não as fecha. Feche-as ou apague-as.';
@@ -28,14 +25,16 @@ function garbledProblem(cells: Cells) {
   return word && `Os acentos de ${quoted(word)} estão ilegíveis. ${advice}`;
 }
 
-function causeOf(
-  { columns }: Pick<Sheet<unknown>, 'columns'>,
-  cells: Cells,
-  issue: z.core.$ZodIssue,
-) {
-  const key = String(issue.path[0]);
-  const [label, cell] = [columns[key]?.label, cells[key]];
-  return cell ? `${label} ${quoted(cell)}: ${issue.message}` : `Preencha a coluna “${label}”.`;
+function valueProblem(columns: Sheet<unknown>['columns'], cells: Cells, { issues }: z.ZodError) {
+  const causes: string[] = [];
+  const empty: string[] = [];
+  for (const [key, { label }] of Object.entries(columns)) {
+    const issue = issues.find(({ path }) => path[0] === key);
+    if (issue && cells[key]) causes.push(`${label} ${quoted(cells[key])}: ${issue.message}`);
+    else if (issue) empty.push(label);
+  }
+  if (empty.length > 0) causes.push(`Preencha ${theColumns(empty)}.`);
+  return causes.join(' ');
 }
 
 function readRow<Item>(sheet: Sheet<Item>, header: Header, row: SplitRow): Reading<Item> {
@@ -48,8 +47,7 @@ function readRow<Item>(sheet: Sheet<Item>, header: Header, row: SplitRow): Readi
   const annulled = sheet.annulled?.(cells);
   if (annulled) return { annulled };
   const { data, error } = sheet.schema.safeParse(cells);
-  if (!error) return { item: data };
-  return { problem: error.issues.map((issue) => causeOf(sheet, cells, issue)).join(' ') };
+  return error ? { problem: valueProblem(sheet.columns, cells, error) } : { item: data };
 }
 
 /** Refuses a file with no usable header. Otherwise gives, for each row, its record or why there is none. */

@@ -3,7 +3,9 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CsvPlace } from '@prumo/domain/dtos/csvImport';
 import { type Info, parse } from 'csv-parse';
 
-const BYTES_A_TURN = 16 * 1024;
+const BYTES_A_TURN = 8 * 1024;
+const EXCEL_COLUMNS = 16_384;
+const LINE_BREAK = /\r\n?|\n/g;
 
 export interface SplitRow {
   place: CsvPlace;
@@ -28,14 +30,18 @@ async function* piecesOf(bytes: Buffer) {
 
 // Relaxed quoting keeps the opening quote of a cell that never closed, and the lines that it swallowed.
 const swallowsLines = ({ record, raw }: ParsedRecord) =>
-  record.some((cell) => /^".*\n/.test(cell) && !raw.includes(cell.replaceAll('"', '""')));
+  record.some((cell) => /^".*[\r\n]/.test(cell) && !raw.includes(cell.replaceAll('"', '""')));
 
-/** The rows that hold anything, from UTF-8 text whose lines end in `\n`. */
+const tidy = (cell: string) =>
+  cell.replace(LINE_BREAK, '\n').replaceAll('\u00a0', ' ').normalize().trim();
+
+/** The rows of a UTF-8 text that hold anything. */
 export async function* splitRows(text: Buffer, delimiter: string): AsyncGenerator<SplitRow> {
   let endsInQuote = false;
   const parser = parse({
     delimiter,
-    record_delimiter: '\n',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    ignore_last_delimiters: EXCEL_COLUMNS,
     ltrim: true,
     relax_quotes: true,
     relax_column_count: true,
@@ -55,11 +61,10 @@ export async function* splitRows(text: Buffer, delimiter: string): AsyncGenerato
 
   for await (const parsed of records) {
     const place = nextPlace(parsed.info);
-    const content = parsed.record.join('');
-    breaksInCells += content.split('\n').length - 1;
+    const content = parsed.record.join(' ');
+    breaksInCells += content.match(LINE_BREAK)?.length ?? 0;
     if (content.trim() === '') continue;
-    const cells = parsed.record.map((cell) => cell.normalize().trim());
-    yield { place, cells, unclosedQuote: swallowsLines(parsed) };
+    yield { place, cells: parsed.record.map(tidy), unclosedQuote: swallowsLines(parsed) };
   }
   if (endsInQuote) yield { place: nextPlace(parser.info), cells: [], unclosedQuote: true };
 }

@@ -7,6 +7,7 @@ import { fingerprintOf, planImport, refuseProblems } from '../../importers/csv/p
 import { checklistItemSheet, type ItemInput } from '../../importers/csv/sheets/checklistItemSheet';
 import { listChecklists, publishChecklist } from '../checklists';
 import type { Context } from '../context';
+import { firstSpelling } from './firstSpelling';
 import { oneAtATime } from './oneAtATime';
 
 const fingerprint = (item: ItemInput) => fingerprintOf(checklistItemSheet, item);
@@ -28,11 +29,11 @@ async function findTarget(
 /** Keeps each section in one piece and under one spelling, in the order of first mention. */
 function bySection(items: ItemInput[]) {
   const sections = new Map<string, ItemInput[]>();
+  const spell = firstSpelling();
   for (const item of items) {
-    const key = foldText(item.section);
-    const others = sections.get(key) ?? [];
-    others.push({ ...item, section: others[0]?.section ?? item.section });
-    sections.set(key, others);
+    const section = spell(item.section);
+    if (!sections.has(section)) sections.set(section, []);
+    sections.get(section)?.push({ ...item, section });
   }
   return [...sections.values()].flat();
 }

@@ -20,6 +20,7 @@ import { termSheet } from '../../importers/csv/sheets/termSheet';
 import { tipSheet } from '../../importers/csv/sheets/tipSheet';
 import type { Context } from '../context';
 import { createRecords } from '../resources/writeRecords';
+import { firstSpelling } from './firstSpelling';
 import { oneAtATime } from './oneAtATime';
 
 // Far below PostgreSQL's 65,535 parameters, and short enough for other requests to go between.
@@ -41,8 +42,7 @@ const KINDS: Record<StudyCsvResource, StudyKind> = {
 
 const lacksTopic = (record: StudyRecord) => 'topic' in record && record.topic === '';
 
-async function storedFingerprints({ db }: Context, { table, sheet }: StudyKind) {
-  const stored: Fingerprints = new Map();
+async function* storedRecords({ db }: Context, table: StudyTable) {
   let lastId: string | undefined;
   do {
     const records: StudyRecord[] = await db
@@ -51,14 +51,25 @@ async function storedFingerprints({ db }: Context, { table, sheet }: StudyKind) 
       .where(lastId ? gt(table.id, lastId) : undefined)
       .orderBy(table.id)
       .limit(ROWS_A_QUERY);
-    for (const record of records) stored.set(...fingerprintOf(sheet, record));
+    yield* records;
     lastId = records[ROWS_A_QUERY - 1]?.id;
   } while (lastId);
-  return stored;
 }
 
-const plan = async (context: Context, kind: StudyKind, file: Buffer) =>
-  planImport(kind.sheet, file, await storedFingerprints(context, kind));
+async function plan(context: Context, { table, sheet }: StudyKind, file: Buffer) {
+  const [topicAs, boardAs] = [firstSpelling(), firstSpelling()];
+  const respell = (record: StudyRecord): StudyRecord => ({
+    ...record,
+    ...('topic' in record && { topic: topicAs(record.topic) }),
+    ...('board' in record && { board: boardAs(record.board) }),
+  });
+  const stored: Fingerprints = new Map();
+  // Stored records are spelled first, so theirs are the spellings that stay.
+  for await (const record of storedRecords(context, table)) {
+    stored.set(...fingerprintOf(sheet, respell(record)));
+  }
+  return { ...(await planImport(sheet, file, stored)), respell };
+}
 
 function withTopic(resource: StudyCsvResource, records: StudyRecord[], defaultTopic: string) {
   const topicSchema = DEFAULT_TOPIC_SCHEMAS[resource];
@@ -88,11 +99,11 @@ export function importStudyCsv(
   { defaultTopic, publish }: StudyCsvOptions,
 ): Promise<CsvOutcome> {
   return oneAtATime(context, resource, async (transaction) => {
-    const { preview, newItems } = await plan(transaction, KINDS[resource], file);
+    const { preview, newItems, respell } = await plan(transaction, KINDS[resource], file);
     refuseProblems(preview);
     const records = withTopic(resource, newItems, defaultTopic);
     for (let start = 0; start < records.length; start += ROWS_A_QUERY) {
-      const batch = records.slice(start, start + ROWS_A_QUERY);
+      const batch = records.slice(start, start + ROWS_A_QUERY).map(respell);
       await createRecords(transaction, resource, batch, { published: publish });
     }
     return { added: records.length };

@@ -95,7 +95,7 @@ describe('dialects', () => {
 
   test('a hand-typed file may have loose quotes, spaces and a repeated header', async () => {
     const file =
-      'sep=,\ntermo, definição\nA, "um, dois"\ntermo, definição\n"Quase" acidente,tubo de 2"';
+      'sep=,\ntermo, definição\nA, "um, dois"\ntermo, definição\n"Quase" acidente,tubo\u00a0de 2"';
     expect((await read(termSheet, file)).items).toEqual([
       { term: 'A', definition: 'um, dois' },
       { term: '"Quase" acidente', definition: 'tubo de 2"' },
@@ -160,6 +160,11 @@ describe('bad rows', () => {
     const { preview } = await read(termSheet, csvFile(rows));
     expect(preview.counts).toMatchObject({ new: 1, repeated: 1 });
     expect(preview.problems).toEqual([problem(4, 'Repete a linha 2 com outra definição')]);
+  });
+
+  test('a NUL is named by its row', async () => {
+    const problems = await problemsOf(termSheet, csvFile([TERMS, ['EPI', 'Luva\0']]));
+    expect(problems).toEqual([problem(2, 'caractere inválido')]);
   });
 
   test('reading stops at the hundredth problem', async () => {

@@ -106,6 +106,15 @@ test('another default topic makes no second copy of a tip', async ({ server }) =
   expect((await server.get('/tips')).body).toMatchObject([{ topic: 'EPI', title: 'Capacete' }]);
 });
 
+test('a topic in another case or accent joins the one that is there', async ({ server }) => {
+  for (const rows of ['Proteção;A;a', 'PROTECAO;B;b\n;C;c']) {
+    const options = { defaultTopic: 'proteção', publish: true };
+    await uploadCsv(server, 'tips', `Tema;Título;Texto\n${rows}`, options);
+  }
+  const topics = (await server.get('/tips')).body.map(({ topic }) => topic);
+  expect(topics).toEqual(['Proteção', 'Proteção', 'Proteção']);
+});
+
 test('more values than one statement can carry are all saved', async ({ server }) => {
   const { body } = await uploadCsv(server, 'terms', termsFile(manyTerms(22_000)));
   expect([body.added, await termCount(server)]).toEqual([22_000, 22_000]);

@@ -16,7 +16,7 @@ export const books = describeResource('books', {
       kind: 'url',
       name: 'pdfUrl',
       label: 'Endereço do PDF',
-      hint: 'O do próprio arquivo, com https://. Com http://, os celulares só baixam da Fundacentro.',
+      hint: 'O do próprio arquivo, e não o da página que o apresenta.',
     },
     {
       kind: 'url',

@@ -14,7 +14,7 @@ export const holidays = describeResource('holidays', {
       kind: 'text',
       name: 'name',
       label: 'Nome',
-      hint: 'Só feriados nacionais. Incluir Carnaval ou Corpus Christi faria o app mostrar um prazo tarde demais.',
+      hint: 'Só feriados nacionais. Não inclua Carnaval nem Corpus Christi: sem eles, o app dá a data mais segura.',
     },
   ],
 });

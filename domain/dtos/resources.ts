@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalText, uuid, wholeNumber } from '../models/fields';
+import { optionalText, uuid, webUrl, wholeNumber } from '../models/fields';
 import {
   dailyTalkSchema,
   holidaySchema,
@@ -21,6 +21,16 @@ import { pageQuerySchema } from './page';
 const ID = { id: true } as const;
 export const NO_RIGHT_OPTION = 'Marque uma das alternativas como correta.';
 
+// Phones refuse to download over plain http, except from Fundacentro.
+const downloadUrl = webUrl.refine(
+  (url) => /^(https:|http:\/\/([\w-]+\.)*fundacentro\.gov\.br\/)/i.test(url),
+  'Use um endereço https://. Com http://, o app só baixa arquivos da Fundacentro.',
+);
+
+const bookInputSchema = bookSchema
+  .omit(ID)
+  .extend({ pdfUrl: downloadUrl, coverUrl: downloadUrl.nullable() });
+
 const questionInputSchema = questionSchema
   .omit(ID)
   .extend({ correctIndex: z.int(NO_RIGHT_OPTION) })
@@ -41,7 +51,7 @@ const courseInputSchema = courseSchema.omit(ID).extend({
 export const RESOURCE_INPUTS = {
   terms: termSchema.omit(ID),
   tips: tipSchema.omit(ID),
-  books: bookSchema.omit(ID),
+  books: bookInputSchema,
   questions: questionInputSchema,
   courses: courseInputSchema,
   'daily-talks': dailyTalkSchema.omit(ID),

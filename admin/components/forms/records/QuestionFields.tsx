@@ -4,6 +4,7 @@ import { FormText } from '@prumo/ui/fields/formFields';
 import { GroupHeader } from '@prumo/ui/layouts/GroupHeader';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { OrderedRows } from '../OrderedRows';
 import type { QuestionFormValues } from './questionRows';
 
@@ -30,7 +31,7 @@ export function QuestionFields() {
         newRow={() => ({ text: '', correct: false })}
       >
         {(index) => (
-          <Row>
+          <Row style={styles.option}>
             <Stack grow>
               <FormText control={control} name={`options.${index}.text`} label="Texto" lines={2} />
             </Stack>
@@ -52,3 +53,5 @@ export function QuestionFields() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ option: { alignItems: 'flex-start' } });

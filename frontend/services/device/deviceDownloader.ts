@@ -1,7 +1,30 @@
-import { File } from 'expo-file-system';
-import type { Downloader } from '../downloader';
-import { replaceFile } from './deviceFiles';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
+import { assertWholePdf, type Downloader, PDF_END_BYTES } from '../downloader';
+import { discardCached, replaceFile } from './deviceFiles';
+
+function checkEnds(file: File) {
+  const handle = file.open();
+  try {
+    const head = handle.readBytes(PDF_END_BYTES);
+    handle.offset = Math.max(0, file.size - PDF_END_BYTES);
+    assertWholePdf(head, handle.readBytes(PDF_END_BYTES));
+  } finally {
+    handle.close();
+  }
+}
 
 export const deviceDownloader: Downloader = {
-  downloadPdf: (url, path) => replaceFile(path, (partial) => File.downloadFileAsync(url, partial)),
+  async downloadPdf(url, path, options) {
+    // Android writes as it receives. In the cache, the system clears what a killed app leaves.
+    const received = new File(Paths.cache, `${randomUUID()}.pdf`);
+    const cachedUri = received.uri;
+    try {
+      await File.downloadFileAsync(url, received, options);
+      checkEnds(received);
+      await replaceFile(path, (partial) => received.move(partial));
+    } finally {
+      discardCached(cachedUri);
+    }
+  },
 };

@@ -1,4 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
+import { readPdf } from './pdf';
 
 export const QUICK_CHECKLIST = 'Trabalho em altura: verificação rápida';
 
@@ -6,13 +8,14 @@ const ANSWERS = { y: 'Conforme', n: 'Não conforme', a: 'N/A' };
 
 export async function startAudit(
   phone,
-  { site = 'Obra São João', checklist = QUICK_CHECKLIST, date } = {},
+  { site = 'Obra São João', checklist = QUICK_CHECKLIST, auditor, date } = {},
 ) {
   await phone.openTab('Auditorias');
   await phone.button('Nova auditoria').click();
   await phone.button('Checklist').click();
   await phone.getByRole('radio', { name: checklist }).click();
   await phone.field('Local').fill(site);
+  if (auditor) await phone.field('Auditor (opcional)').fill(auditor);
   if (date) await phone.field('Data').fill(date);
   await phone.button('Começar auditoria').click();
   await expect(phone.getByTestId('item-1')).toBeVisible();
@@ -39,4 +42,62 @@ export async function answer(phone, letters) {
     const card = await auditItem(phone, index + 1);
     await card.getByRole('radio', { name: ANSWERS[letter], exact: true }).click();
   }
+}
+
+export const openAudit = (phone, site) => phone.getByRole('button', { name: site }).click();
+
+export async function finish(phone) {
+  await phone.button('Concluir').click();
+  await expect(phone.getByTestId('score')).toBeVisible();
+}
+
+export const thumbnails = (scope) => scope.getByRole('button', { name: 'Abrir a foto' });
+
+export async function pickPhotos(card, buffers, mimeType = 'image/jpeg') {
+  const choosing = card.page().waitForEvent('filechooser');
+  await card.getByRole('button', { name: 'Galeria' }).click();
+  const files = buffers.map((buffer, index) => ({ name: `IMG_${index}`, mimeType, buffer }));
+  await (await choosing).setFiles(files);
+}
+
+/** Types into an item's fields, by label. */
+export async function fillRemark(card, texts) {
+  for (const [name, text] of Object.entries(texts))
+    await card.getByRole('textbox', { name }).fill(text);
+}
+
+export async function exportPdf(phone, button = 'Exportar PDF') {
+  const downloading = phone.waitForEvent('download');
+  await phone.button(button).click();
+  const download = await downloading;
+  const pdf = await readPdf(await readFile(await download.path()));
+  return { ...pdf, name: download.suggestedFilename() };
+}
+
+/** Calls a method of the IndexedDB store in which the preview keeps the phone's files. */
+export const onStoredFiles = (phone, ...call) =>
+  phone.evaluate(async ([method, ...values]) => {
+    const resultOf = (request) =>
+      new Promise((done) => (request.onsuccess = () => done(request.result)));
+    const database = await resultOf(indexedDB.open('keyval-store'));
+    return resultOf(
+      database
+        .transaction('keyval', 'readwrite')
+        .objectStore('keyval')
+        [method](...values),
+    );
+  }, call);
+
+export const auditFiles = async (phone) =>
+  (await onStoredFiles(phone, 'getAllKeys')).filter((path) => path.startsWith('audit'));
+
+/** Relaunches on the list of audits, once one of them is saved with the text. */
+export async function relaunchOnceSaved(phone, text) {
+  await expect(async () => {
+    const records = (await auditFiles(phone)).filter((path) => path.startsWith('audits/'));
+    const saved = await Promise.all(records.map((path) => onStoredFiles(phone, 'get', path)));
+    expect(saved.join()).toContain(text);
+  }).toPass({ timeout: 20_000 });
+  await phone.reload();
+  await phone.openTab('Auditorias');
 }

@@ -20,10 +20,6 @@ export const studyCsvOptionsSchema = z.object({
   publish: z.stringbool().default(false),
 });
 
-export const checklistTargetsSchema = z.array(
-  checklistSchema.pick({ id: true, version: true, nrId: true, title: true }),
-);
-
 /** An existing checklist, as the editor saw it, or else the NR and the title of a new one. */
 export const checklistCsvOptionsSchema = z.object({
   checklistId: uuid.optional(),

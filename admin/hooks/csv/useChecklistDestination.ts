@@ -1,16 +1,16 @@
-import { checklistTargetsSchema } from '@prumo/domain/dtos/csvImport';
-import { checklistSchema } from '@prumo/domain/models/checklist';
+import { checklistSchema, checklistSummarySchema } from '@prumo/domain/models/checklist';
 import { useState } from 'react';
 import { z } from 'zod';
 import { NEW_RECORD } from '../useAdminNavigation';
 import { useServerData } from '../useServerData';
 import type { CsvOptions } from './useCsvImport';
 
+const targetsSchema = z.array(checklistSummarySchema);
 const newChecklistSchema = checklistSchema.pick({ nrId: true, title: true });
 
 /** Where imported items go, and the options that say so to the server. */
 export function useChecklistDestination() {
-  const targets = useServerData('/csv/checklist-items/targets', checklistTargetsSchema);
+  const targets = useServerData('/checklists', targetsSchema);
   const [choice, setChoice] = useState({ id: NEW_RECORD, nrId: '', title: '', replace: false });
   const target = targets.data?.find(({ id }) => id === choice.id);
   const { data: named, error } = newChecklistSchema.safeParse(choice);

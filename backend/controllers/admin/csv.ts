@@ -1,6 +1,5 @@
 import {
   checklistCsvOptionsSchema,
-  checklistTargetsSchema,
   CSV_TOO_LARGE,
   csvOutcomeSchema,
   csvPreviewSchema,
@@ -8,32 +7,17 @@ import {
   studyCsvOptionsSchema,
   studyCsvResourceSchema,
 } from '@prumo/domain/dtos/csvImport';
-import { Refusal } from '@prumo/domain/dtos/errors';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { listChecklists } from '../../services/checklists';
 import { importChecklistCsv, previewChecklistCsv } from '../../services/csv/checklistImport';
 import { importStudyCsv, previewStudyCsv } from '../../services/csv/studyImport';
 import type { Controller } from '../controller';
-
-const MULTIPART_ENVELOPE_BYTES = 16 * 1024;
+import { receiveFile } from './receiveFile';
 
 const consumes = ['multipart/form-data'];
 const params = z.object({ resource: studyCsvResourceSchema });
 
-async function fileOf(request: FastifyRequest): Promise<Buffer> {
-  const tooLarge = new Refusal('too_large', CSV_TOO_LARGE);
-  const announced = Number(request.headers['content-length']);
-  if (announced > MAX_CSV_BYTES + MULTIPART_ENVELOPE_BYTES) throw tooLarge;
-  const bytes = await request
-    .file({ limits: { fileSize: MAX_CSV_BYTES } })
-    .then((part) => part?.toBuffer())
-    .catch((error: unknown) => {
-      if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge;
-    });
-  if (!bytes) throw new Refusal('invalid_request', 'O arquivo CSV não chegou. Envie-o de novo.');
-  return bytes;
-}
+const fileOf = (request: FastifyRequest) => receiveFile(request, MAX_CSV_BYTES, CSV_TOO_LARGE);
 
 export const adminCsvController: Controller = async (app, { context }) => {
   app.post(
@@ -62,17 +46,6 @@ export const adminCsvController: Controller = async (app, { context }) => {
     },
     async (request) =>
       importStudyCsv(context, request.params.resource, await fileOf(request), request.query),
-  );
-
-  app.get(
-    '/csv/checklist-items/targets',
-    {
-      schema: {
-        summary: 'The checklists that a CSV file can go into',
-        response: { 200: checklistTargetsSchema },
-      },
-    },
-    () => listChecklists(context),
   );
 
   app.post(

@@ -20,7 +20,7 @@ export function ChecklistCsvImport() {
     if (!destination.options) return;
     await csv.save(destination.options, ({ version }) => {
       toast(version ? `Versão ${version} publicada.` : 'O checklist já estava assim.', 'success');
-      navigation.popTo('Checklists');
+      if (navigation.isFocused()) navigation.popTo('Checklists');
     });
     // After a conflict, the preview moves on to the version that someone else published.
     if (navigation.isFocused()) destination.targets.refresh();

@@ -38,7 +38,8 @@ export function StudyCsvImport({ resource }: StudyCsvImportProps) {
     if (topicError) return;
     await csv.save({ defaultTopic, publish: String(publish) }, ({ added }) => {
       toast(`Importação concluída: ${countOf(added, one, many)}.`, 'success');
-      navigation.popTo('Records', { resource, status: publish ? 'all' : 'draft' });
+      const status = publish ? 'all' : 'draft';
+      if (navigation.isFocused()) navigation.popTo('Records', { resource, status });
     });
   }
 
@@ -65,7 +66,7 @@ export function StudyCsvImport({ resource }: StudyCsvImportProps) {
           <EitherChoice
             label="Situação"
             off={{ title: 'Salvar como rascunhos', caption: 'Você revisa e publica depois.' }}
-            on={{ title: 'Publicar agora', caption: 'O aplicativo passa a mostrar em seguida.' }}
+            on={{ title: 'Publicar agora', caption: 'O conteúdo aparece no app em instantes.' }}
             value={publish}
             onChange={setPublish}
           />

@@ -28,6 +28,8 @@ export const serverQueries = cachedQueries.injectEndpoints({
   endpoints: (build) => ({
     revalidation: build.query<unknown, Source>({
       ...byPath,
+      // It holds no data, and dropping an unused entry would abort a request that is under way.
+      keepUnusedDataFor: Infinity,
       queryFn: (source, { dispatch }, _options, run) =>
         run(async (services) => {
           const { endpoints, util } = cachedQueries;

@@ -1,4 +1,4 @@
-import { brasiliaDayOf, formatDay, inBrasilia, timeOf } from '@prumo/domain/rules/dates';
+import { brasiliaDayOf, brasiliaTimeOf, formatDay } from '@prumo/domain/rules/dates';
 import { describeResource } from './describeResource';
 
 export const news = describeResource('news', {
@@ -11,7 +11,7 @@ export const news = describeResource('news', {
     const instant = new Date(publishedAt);
     return {
       title,
-      caption: `${formatDay(brasiliaDayOf(instant))}, ${timeOf(inBrasilia(instant))} · ${summary}`,
+      caption: `${formatDay(brasiliaDayOf(instant))}, ${brasiliaTimeOf(instant)} · ${summary}`,
       timing: instant > now ? 'scheduled' : undefined,
     };
   },

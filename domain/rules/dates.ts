@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 
 // A calendar day is a YYYY-MM-DD string, so that no time zone can shift it.
@@ -30,22 +29,43 @@ const MONTHS = [
   'dezembro',
 ];
 
-/** The same instant, read in Brasília time by `dayOf` and `timeOf`. */
-export const inBrasilia = (instant: Date): Date => new TZDate(instant, BRASILIA);
-
 /** The calendar day in the device's zone. */
 export const dayOf = (instant: Date) => lightFormat(instant, 'yyyy-MM-dd');
 
 /** HH:mm in the device's zone. */
 export const timeOf = (instant: Date) => lightFormat(instant, 'HH:mm');
 
-export const brasiliaDayOf = (instant: Date) => dayOf(inBrasilia(instant));
+let brasiliaFormat: Intl.DateTimeFormat | undefined;
+
+/** YYYY-MM-DDTHH:mm in Brasília. It asks only for digits, as Hermes cannot be relied on for offsets. */
+function brasiliaClock(instant: Date): string {
+  brasiliaFormat ??= new Intl.DateTimeFormat('en-US', {
+    timeZone: BRASILIA,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+  });
+  const numbers = brasiliaFormat.format(instant).split(/\D+/).map(Number);
+  const [month = NaN, day, year = NaN, hours = NaN, minutes] = numbers;
+  // Some engines call midnight 24:00.
+  return new Date(Date.UTC(year, month - 1, day, hours % 24, minutes)).toISOString().slice(0, 16);
+}
+
+const brasiliaOffsetMs = (at: number) => Date.parse(`${brasiliaClock(new Date(at))}Z`) - at;
+
+export const brasiliaDayOf = (instant: Date) => brasiliaClock(instant).slice(0, 10);
+
+export const brasiliaTimeOf = (instant: Date) => brasiliaClock(instant).slice(11);
 
 /** The instant at which clocks in Brasília show that day and HH:mm. */
 export function brasiliaInstant(day: string, time = '00:00'): Date {
-  const [year = NaN, month = NaN, date = NaN] = day.split('-').map(Number);
-  const [hours = NaN, minutes = NaN] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, date, hours, minutes, BRASILIA).getTime());
+  const shown = Date.parse(`${day}T${time}Z`);
+  // Twice, since daylight saving time can change the offset between the guess and the instant.
+  const guess = shown - brasiliaOffsetMs(shown);
+  return new Date(shown - brasiliaOffsetMs(guess));
 }
 
 export const addDays = (day: string, days: number) =>

@@ -3,9 +3,9 @@ import type { Talk, TalkStatus } from '../models/talk';
 import {
   addMonths,
   brasiliaDayOf,
+  brasiliaTimeOf,
   dayOf,
   formatDay,
-  inBrasilia,
   monthName,
   monthOf,
   timeOf,
@@ -27,23 +27,22 @@ export const TALK_STATUS_LABELS: Record<TalkStatus, string> = {
 export const monthLabel = (month: string) => `${monthName(month)} de ${month.slice(0, 4)}`;
 
 /** "19h", "9h30". */
-const hourLabel = (instant: Date) =>
-  timeOf(instant).replace(/^0/, '').replace(':00', 'h').replace(':', 'h');
+const hourLabel = (time: string) => time.replace(/^0/, '').replace(':00', 'h').replace(':', 'h');
 
 /** "quinta-feira, 18/02/2027, 19h (Brasília)". */
 export function brasiliaTimeLabel(startsAt: string): string {
-  const start = inBrasilia(new Date(startsAt));
-  const day = dayOf(start);
-  return `${weekdayName(day)}, ${formatDay(day)}, ${hourLabel(start)} (Brasília)`;
+  const start = new Date(startsAt);
+  const day = brasiliaDayOf(start);
+  return `${weekdayName(day)}, ${formatDay(day)}, ${hourLabel(brasiliaTimeOf(start))} (Brasília)`;
 }
 
 /** "18h no horário local", or null where the device's clocks agree with Brasília's. */
 export function localTimeLabel(startsAt: string): string | null {
-  const local = new Date(startsAt);
-  const brasilia = inBrasilia(local);
-  if (timeOf(local) === timeOf(brasilia)) return null;
-  const otherDay = dayOf(local) === dayOf(brasilia) ? '' : ` de ${formatShortDay(dayOf(local))}`;
-  return `${hourLabel(local)}${otherDay} no horário local`;
+  const start = new Date(startsAt);
+  if (timeOf(start) === brasiliaTimeOf(start)) return null;
+  const day = dayOf(start);
+  const otherDay = day === brasiliaDayOf(start) ? '' : ` de ${formatShortDay(day)}`;
+  return `${hourLabel(timeOf(start))}${otherDay} no horário local`;
 }
 
 /** "a, b e c". */

@@ -1,5 +1,5 @@
 import { isoDate } from '@prumo/domain/models/fields';
-import { brasiliaDayOf, brasiliaInstant, inBrasilia, timeOf } from '@prumo/domain/rules/dates';
+import { brasiliaDayOf, brasiliaInstant, brasiliaTimeOf } from '@prumo/domain/rules/dates';
 import { parseTimeOfDay } from '@prumo/domain/rules/timeOfDay';
 import { DateField } from '@prumo/ui/fields/DateField';
 import { type FieldProps, TextField } from '@prumo/ui/fields/TextField';
@@ -14,7 +14,7 @@ const isDay = (text: string) => isoDate.safeParse(text).success;
 function typedOf(value: string | null): Typed {
   if (!value) return { day: '', time: '' };
   const start = new Date(value);
-  return { day: brasiliaDayOf(start), time: timeOf(inBrasilia(start)) };
+  return { day: brasiliaDayOf(start), time: brasiliaTimeOf(start) };
 }
 
 function valueOf({ day, time }: Typed): string | null {

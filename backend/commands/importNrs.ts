@@ -5,6 +5,7 @@ import { loadContent } from '../services/content/loadContent';
 import { nrContent } from '../services/content/nrContent';
 import type { Context } from '../services/context';
 import { listNrEntries } from '../services/nrs/catalogue';
+import { type Importer, withImporterProcess } from '../services/nrs/importerProcess';
 import { pdfsAt, type PdfSource, recordedPdfs } from '../services/nrs/pdfSources';
 import { publishDocument } from '../services/nrs/publishing';
 import type { Review } from '../services/nrs/review';
@@ -24,10 +25,8 @@ function outcomeOf({ nrId, draft }: Review) {
   return `${nrId} ${event}. Alert: "${edit.summary}".`;
 }
 
-async function importPdf(context: Context, { read, url }: PdfSource) {
-  // Loaded here, so that the other commands start without pdf.js.
-  const { readOfficialPdf } = await import('../services/nrs/readOfficialPdf');
-  const document = await readOfficialPdf(await read());
+async function importPdf(context: Context, importer: Importer, { read, url }: PdfSource) {
+  const document = await importer.read(await read());
   const review = await publishDocument(context, document, url ? { pdfUrl: url } : {});
   const dropped = review.droppedCorrections.join('; ');
   const notes = [
@@ -37,16 +36,14 @@ async function importPdf(context: Context, { read, url }: PdfSource) {
   return [outcomeOf(review), ...notes.filter(Boolean)].join(' ');
 }
 
-async function importAll(context: Context, sources: PdfSource[]) {
+async function importAll(context: Context, importer: Importer, sources: PdfSource[]) {
   let failures = 0;
   for (const [index, source] of sources.entries()) {
-    process.stdout.write(`[${index + 1}/${sources.length}] ${source.name}: `);
-    try {
-      console.log(await importPdf(context, source));
-    } catch (error) {
+    const outcome = await importPdf(context, importer, source).catch((error: unknown) => {
       failures++;
-      console.log(`FAILED. ${rootCause(error).message}`);
-    }
+      return `FAILED. ${rootCause(error).message}`;
+    });
+    console.log(`[${index + 1}/${sources.length}] ${source.name}: ${outcome}`);
   }
   for (const { id, official, nextTextOn } of await listNrEntries(context)) {
     if (official || !nextTextOn) continue;
@@ -66,6 +63,7 @@ export const importNrsCommand = new Command('import-nrs')
     const files = (await Promise.all(paths.map(pdfsAt))).flat();
     await withContext(async (context) => {
       await loadContent(context, [nrContent]);
-      await importAll(context, [...(download ? await recordedPdfs(context) : []), ...files]);
+      const sources = [...(download ? await recordedPdfs(context) : []), ...files];
+      await withImporterProcess((importer) => importAll(context, importer, sources));
     });
   });

@@ -1,4 +1,3 @@
-import { Refusal } from '@prumo/domain/dtos/errors';
 import {
   NR_PDF_MAX_BYTES,
   NR_PDF_TOO_LARGE,
@@ -9,25 +8,12 @@ import {
 } from '@prumo/domain/dtos/nrEditing';
 import { nrId, uuid } from '@prumo/domain/models/fields';
 import { nrEntrySchema } from '@prumo/domain/models/nr';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { listNrEntries } from '../../services/nrs/catalogue';
 import { cancelWaitingText, editNrText, getNrTexts } from '../../services/nrs/editing';
 import { publishUpload, uploadNrFile } from '../../services/nrs/publishing';
 import type { Controller } from '../controller';
-
-async function receivePdf(request: FastifyRequest) {
-  const { RequestFileTooLargeError } = request.server.multipartErrors;
-  const bytes = await request
-    .file({ limits: { fileSize: NR_PDF_MAX_BYTES } })
-    .then((file) => file?.toBuffer())
-    .catch((error: unknown) => {
-      if (error instanceof RequestFileTooLargeError)
-        throw new Refusal('too_large', NR_PDF_TOO_LARGE);
-    });
-  if (!bytes) throw new Refusal('invalid_request', 'Envie um arquivo PDF.');
-  return bytes;
-}
+import { receiveFile } from './receiveFile';
 
 export const adminNrsController: Controller = async (app, { context }) => {
   const params = z.object({ id: nrId });
@@ -78,11 +64,13 @@ export const adminNrsController: Controller = async (app, { context }) => {
     '/nr-uploads',
     {
       schema: {
-        summary: 'Read an official PDF, sent as a multipart file, without publishing it',
+        summary: 'Read an official PDF without publishing it',
+        consumes: ['multipart/form-data'],
         response: { 200: nrUploadSchema },
       },
     },
-    async (request) => uploadNrFile(context, await receivePdf(request)),
+    async (request) =>
+      uploadNrFile(context, await receiveFile(request, NR_PDF_MAX_BYTES, NR_PDF_TOO_LARGE)),
   );
 
   app.post(

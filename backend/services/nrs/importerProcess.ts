@@ -7,36 +7,45 @@ import type { Comparison, TextPair } from './corrections';
 
 const PROGRAM = new URL(`nrImporter.process${extname(import.meta.url)}`, import.meta.url);
 const TIME_LIMIT_MS = 180_000;
-const HEAP_LIMIT_MB = 700;
+const HEAP_LIMIT_MB = 512;
 
 export type ImporterRequest = { bytes: Uint8Array } | TextPair;
 
 export type ImporterAnswer<Result> =
   { result: Result } | { refusal: Pick<Refusal, 'code' | 'message'> };
 
-interface Importer {
+export interface Importer {
   read: (bytes: Uint8Array) => Promise<NrDocument>;
   compare: (pair: TextPair) => Promise<Comparison>;
 }
 
-async function runImporter<Outcome>(work: (importer: Importer) => Promise<Outcome>) {
+function startProcess() {
   const child = fork(PROGRAM, {
     execArgv: [...process.execArgv, `--max-old-space-size=${HEAP_LIMIT_MB}`],
     serialization: 'advanced',
-    timeout: TIME_LIMIT_MS,
   });
-  const ended = once(child, 'exit').then(([code, signal]) => {
+  const death = once(child, 'exit').then(([code, signal]) => {
     // A signal means that the file took it past its time or its memory.
     throw signal
       ? new Refusal('too_large', 'O PDF é complexo demais para ser lido.')
       : new Error(`The NR importer ended with code ${code}.`);
   });
+  return { child, death };
+}
+
+async function runImporter<Outcome>(work: (importer: Importer) => Promise<Outcome>) {
+  let running: ReturnType<typeof startProcess> | undefined;
 
   async function ask<Result>(request: ImporterRequest) {
+    const { child, death } = (running ??= startProcess());
+    const timer = setTimeout(() => child.kill(), TIME_LIMIT_MS);
     child.send(request);
-    const [answer] = (await Promise.race([once(child, 'message'), ended])) as [
-      ImporterAnswer<Result>,
-    ];
+    const [answer] = (await Promise.race([once(child, 'message'), death])
+      .catch((error: unknown) => {
+        running = undefined;
+        throw error;
+      })
+      .finally(() => clearTimeout(timer))) as [ImporterAnswer<Result>];
     if ('refusal' in answer) throw new Refusal(answer.refusal.code, answer.refusal.message);
     return answer.result;
   }
@@ -44,7 +53,7 @@ async function runImporter<Outcome>(work: (importer: Importer) => Promise<Outcom
   try {
     return await work({ read: (bytes) => ask({ bytes }), compare: ask });
   } finally {
-    child.kill();
+    running?.child.kill();
   }
 }
 

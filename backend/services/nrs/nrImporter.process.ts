@@ -1,12 +1,18 @@
 import { Refusal } from '@prumo/domain/dtos/errors';
+import { readNrPdf } from '../../importers/nr/readNrPdf';
+import { sanitizeMarkup } from '../../importers/nr/sanitizeMarkup';
 import { compareTexts } from './corrections';
 import type { ImporterAnswer, ImporterRequest } from './importerProcess';
-import { readOfficialPdf } from './readOfficialPdf';
+
+async function read(bytes: Uint8Array) {
+  const document = await readNrPdf(bytes);
+  return { ...document, markup: sanitizeMarkup(document.markup) };
+}
 
 async function answer(request: ImporterRequest): Promise<ImporterAnswer<unknown>> {
   try {
     return {
-      result: 'bytes' in request ? await readOfficialPdf(request.bytes) : compareTexts(request),
+      result: 'bytes' in request ? await read(request.bytes) : compareTexts(request),
     };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -60,6 +60,7 @@ export async function reviewDocument(
   compare: (pair: TextPair) => Comparison | Promise<Comparison>,
 ): Promise<Review> {
   const { number, effectiveOn, markup, portaria } = document;
+  if (number < 1) throw new Refusal('invalid_file', 'O PDF não parece ser uma NR: não há NR 0.');
   const nrId = `NR-${number}`;
   const nr = await inTurn(context, (turn) => findStoredNr(turn, nrId));
   const stage = effectiveOn && effectiveOn > brasiliaDayOf(context.clock()) ? 'waiting' : 'current';
@@ -76,7 +77,10 @@ export async function reviewDocument(
     return { nrId, warnings: stillTrue, droppedCorrections: [] };
   }
   assertNotOlder(document, inForce, 'texto em vigor');
-  assertNotOlder(document, waiting, 'texto futuro');
+  // A file whose stated day has come must not cancel the postponement that is waiting.
+  if (effectiveOn && effectiveOn > (nr?.waiting?.publishedOn ?? '')) {
+    assertNotOlder(document, nr?.waiting, 'texto futuro');
+  }
 
   const { corrections = {}, droppedCorrections = [] } = fromWaiting ?? fromInForce ?? {};
   const isFirst = stage === 'current' && !inForce;

@@ -8,10 +8,12 @@ export const NR_PDF_TOO_LARGE = 'O PDF passa do limite de 30 MB.';
 /** An NR has one text on the phones, and may have another that waits for its effective date. */
 export const nrStageSchema = z.enum(['current', 'waiting']);
 
-const correctionsSchema = z.record(
-  z.string(),
-  z.string().max(300_000, 'Um trecho pode ter no máximo 300.000 caracteres.'),
-);
+const correctionsSchema = z
+  .record(z.string(), z.string())
+  .refine(
+    (corrections) => Object.values(corrections).join('').length <= 600_000,
+    'Os trechos corrigidos somam mais de 600.000 caracteres.',
+  );
 
 /** What an editor decides about a text. A change alerts; a correction does not. */
 export const nrEditSchema = z

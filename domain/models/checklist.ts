@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isoDate, nrId, requiredText, uuid, wholeNumber } from './fields';
 
-const MAX_ITEMS = 1000;
+export const MAX_CHECKLIST_ITEMS = 1000;
 
 export const checklistItemInputSchema = z.object({
   section: requiredText(120),
@@ -20,7 +20,7 @@ export const checklistInputSchema = z.object({
   items: z
     .array(checklistItemInputSchema)
     .min(1, 'Inclua pelo menos um item.')
-    .max(MAX_ITEMS, `Use no máximo ${MAX_ITEMS} itens.`),
+    .max(MAX_CHECKLIST_ITEMS, `Use no máximo ${MAX_CHECKLIST_ITEMS} itens.`),
 });
 
 export const checklistItemSchema = checklistItemInputSchema.extend({

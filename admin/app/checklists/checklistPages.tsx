@@ -1,1 +1,10 @@
-export const checklistPages = <></>;
+import { PageStack } from '../PageStack';
+import { ChecklistPage } from './ChecklistPage';
+import { ChecklistsPage } from './ChecklistsPage';
+
+export const checklistPages = (
+  <>
+    <PageStack.Screen name="Checklists" component={ChecklistsPage} />
+    <PageStack.Screen name="Checklist" component={ChecklistPage} />
+  </>
+);

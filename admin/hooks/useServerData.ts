@@ -2,6 +2,7 @@ import type { LoadState } from '@prumo/ui/feedback/LoadFallback';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { z } from 'zod';
+import { asFailure } from '../services/serverClient';
 import { serverQueries } from '../store/serverQueries';
 
 export interface ServerData<Data> extends LoadState {
@@ -17,14 +18,20 @@ export function useServerData<Data>(
   schema: z.ZodType<Data>,
   pollingInterval?: number,
 ): ServerData<Data> {
-  const { currentData, isError, isFetching, refetch } = serverQueries.useReadQuery(path, {
+  const { currentData, error, isFetching, refetch } = serverQueries.useReadQuery(path, {
     pollingInterval,
   });
   const data = useMemo(() => schema.safeParse(currentData).data, [schema, currentData]);
   const refresh = useCallback(() => void refetch(), [refetch]);
   useFocusEffect(refresh);
 
-  const withData = isError ? 'stale' : 'ready';
+  const withData = error ? 'stale' : 'ready';
   const withoutData = isFetching ? 'loading' : 'failed';
-  return { data, status: data === undefined ? withoutData : withData, refreshing: false, refresh };
+  return {
+    data,
+    status: data === undefined ? withoutData : withData,
+    problem: error && asFailure(error).message,
+    refreshing: false,
+    refresh,
+  };
 }

@@ -6,6 +6,8 @@ import { Spinner } from './Spinner';
 export interface LoadState {
   /** `stale` has older data to show after a failed load; `loading` and `failed` have none. */
   status: 'loading' | 'ready' | 'stale' | 'failed';
+  /** Why it failed, where the server said so. */
+  problem?: string;
   refreshing: boolean;
   refresh: () => void;
 }
@@ -29,7 +31,7 @@ export function LoadFallback({ load, children }: LoadFallbackProps) {
       <EmptyState
         icon="cloud-off-outline"
         title="Não foi possível carregar"
-        message="Verifique sua conexão e tente outra vez."
+        message={load.problem ?? 'Verifique sua conexão e tente outra vez.'}
         action={{ label: 'Tentar de novo', icon: 'refresh', onPress: load.refresh }}
       />
     );

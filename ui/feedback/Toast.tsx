@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACE.lg,
     right: SPACE.lg,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     pointerEvents: 'none',
   },
-  toast: { width: '100%', maxWidth: 500, borderRadius: RADIUS.chip, padding: SPACE.md },
+  toast: { width: '100%', maxWidth: 420, borderRadius: RADIUS.chip, padding: SPACE.md },
 });

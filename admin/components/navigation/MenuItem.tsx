@@ -35,7 +35,7 @@ export function MenuItem({ label, icon, current, onPress }: MenuItemProps) {
 
 const styles = StyleSheet.create({
   item: {
-    minHeight: 44,
+    minHeight: 40,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

@@ -4,6 +4,7 @@ import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
 import { Icon } from '@prumo/ui/theme/Icon';
 import { SPACE } from '@prumo/ui/theme/tokens';
+import { useColors } from '@prumo/ui/theme/useColors';
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSignIn } from '../../hooks/useSignIn';
@@ -48,7 +49,7 @@ export function SideMenu({ state, navigation }: DrawerContentComponentProps) {
           </Stack>
         ))}
       </ScrollView>
-      <Stack gap="sm" style={styles.foot}>
+      <Stack gap="sm" style={[styles.foot, { borderColor: useColors().onBrand }]}>
         {item(AREAS.password)}
         <Button
           destructive
@@ -65,5 +66,5 @@ const styles = StyleSheet.create({
   editor: { height: 64, paddingHorizontal: SPACE.xl },
   groups: { gap: SPACE.md, paddingHorizontal: SPACE.md },
   groupTitle: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.xs },
-  foot: { padding: SPACE.md },
+  foot: { padding: SPACE.md, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -74,7 +74,7 @@ export default defineConfig(
     ignores: ['*/test/**'],
     rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
   },
-  importDirection('domain', { uses: [], banned: ['^(?!\\.|zod$|date-fns/|@date-fns/tz)'] }),
+  importDirection('domain', { uses: [], banned: ['^(?!\\.|zod$|date-fns/)'] }),
   importDirection('ui', { uses: ['domain'], banned: ['redux', '^@react-navigation/', '^axios$'] }),
   importDirection('frontend', { uses: ['domain', 'ui'], layers: APP_LAYERS }),
   importDirection('admin', { uses: ['domain', 'ui'], layers: APP_LAYERS }),

@@ -4,6 +4,7 @@ import { StorageUseCard } from '../../components/cards/StorageUseCard';
 import { DownloadAllNrs } from '../../components/forms/DownloadAllNrs';
 import { NrAlertsSwitch } from '../../components/forms/NrAlertsSwitch';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
+import { RestorePurchasesButton } from '../../components/study/RestorePurchasesButton';
 
 const ABOUT: MenuRow = {
   screen: 'Privacy',
@@ -19,6 +20,7 @@ export function SettingsScreen() {
       <NrAlertsSwitch />
       <DownloadAllNrs />
       <StorageUseCard />
+      <RestorePurchasesButton />
       <MenuRows rows={[ABOUT]} />
     </Page>
   );

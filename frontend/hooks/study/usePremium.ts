@@ -1,0 +1,20 @@
+import type { Course } from '@prumo/domain/models/study';
+import { dayOf, formatDay } from '@prumo/domain/rules/dates';
+import { isLocked, isPremium } from '@prumo/domain/rules/premium';
+import { useEffect } from 'react';
+import { acceptRenewal } from '../../store/study/purchases';
+import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useNow } from '../useNow';
+
+/** Follows the clock, so a subscription that runs out locks the screen that is open. */
+export function usePremium() {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const { premiumUntil } = useAppSelector(({ premium }) => premium);
+  useEffect(() => dispatch(acceptRenewal()), [dispatch, now]);
+  return {
+    active: isPremium(premiumUntil, now),
+    lastDay: premiumUntil && formatDay(dayOf(new Date(premiumUntil))),
+    locks: (course: Course) => isLocked(course, premiumUntil, now),
+  };
+}

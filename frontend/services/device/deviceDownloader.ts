@@ -20,7 +20,8 @@ export const deviceDownloader: Downloader = {
     const received = new File(Paths.cache, `${randomUUID()}.pdf`);
     const cachedUri = received.uri;
     try {
-      await File.downloadFileAsync(url, received, options);
+      // Android refuses an address whose spaces are not escaped.
+      await File.downloadFileAsync(new URL(url).href, received, options);
       checkEnds(received);
       await replaceFile(path, (partial) => received.move(partial));
     } finally {

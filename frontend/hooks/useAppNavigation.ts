@@ -1,3 +1,4 @@
+import type { Question } from '@prumo/domain/models/study';
 import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -24,8 +25,9 @@ export type Routes = {
   NrAlerts: undefined;
 
   QuizSetup: undefined;
-  QuizRun: { questionIds: string[] };
+  QuizRun: { questions: Question[] };
   QuizResult: { attemptId: string };
+  QuizReview: { attemptId: string };
   Courses: undefined;
   Course: { courseId: string };
   Lesson: { courseId: string; lessonId: string };

@@ -12,6 +12,7 @@ import { savedReducers } from './persistence/savedSlices';
 import { createStateWriter } from './persistence/stateWriter';
 import { queries } from './queries';
 import { auditFaultsFound, storageSlice, writeSettled } from './storageSlice';
+import { bookDownloadsSlice } from './study/bookDownloadsSlice';
 
 // Long enough for a tap to be painted before its write starts.
 const WRITE_DELAY_MS = 30;
@@ -20,6 +21,7 @@ const rootReducer = combineReducers({
   ...savedReducers,
   audits: auditsSlice.reducer,
   storage: storageSlice.reducer,
+  bookDownloads: bookDownloadsSlice.reducer,
   [queries.reducerPath]: queries.reducer,
 });
 

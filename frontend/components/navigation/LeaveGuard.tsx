@@ -4,21 +4,18 @@ import { useState } from 'react';
 
 interface LeaveGuardProps {
   unsaved: boolean;
+  /** The question, where the work is not a form. */
+  Dialog?: typeof DiscardDialog;
 }
 
 /** Asks before going back from unsaved work. Moving on with `replace` is not leaving. */
-export function LeaveGuard({ unsaved }: LeaveGuardProps) {
+export function LeaveGuard({ unsaved, Dialog = DiscardDialog }: LeaveGuardProps) {
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data: { action } }) =>
     action.type === 'REPLACE' ? navigation.dispatch(action) : setHeld(action),
   );
   return (
-    held && (
-      <DiscardDialog
-        onDiscard={() => navigation.dispatch(held)}
-        onKeep={() => setHeld(undefined)}
-      />
-    )
+    held && <Dialog onDiscard={() => navigation.dispatch(held)} onKeep={() => setHeld(undefined)} />
   );
 }

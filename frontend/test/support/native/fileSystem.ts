@@ -8,7 +8,7 @@ interface Download {
   status?: number;
   /** The connection drops halfway. */
   cut?: boolean;
-  /** The reply waits for this. */
+  /** The second half of the reply waits for this. */
   after?: Promise<unknown>;
 }
 
@@ -16,6 +16,7 @@ interface Download {
 export const downloads = new Map<string, Download>();
 
 const cancellations = new Map<string, () => void>();
+const progressListeners = new Set<(event: unknown) => void>();
 
 export const pathOf = (uri: string) => decodeURIComponent(new URL(uri).pathname).replace(/\/$/, '');
 
@@ -93,9 +94,11 @@ class FileSystemFile extends FileSystemPath {
   open() {
     const bytes = disk.entries.get(this.path);
     if (!bytes) throw new Error(`ENOENT: ${this.path}`);
-    let offset = 0;
     return {
-      readBytes: (length: number) => new Uint8Array(bytes.subarray(offset, (offset += length))),
+      offset: 0,
+      readBytes(length: number) {
+        return new Uint8Array(bytes.subarray(this.offset, (this.offset += length)));
+      },
       close: () => undefined,
     };
   }
@@ -168,10 +171,18 @@ export default {
     return `file://${disk.cache}/`;
   },
 
+  addListener(_event: 'downloadProgress', listener) {
+    progressListeners.add(listener);
+    return { remove: () => progressListeners.delete(listener) };
+  },
+
   cancelDownloadAsync: (id: string) => cancellations.get(id)?.(),
 
   async downloadFileAsync(url: string, destination: FileSystemFile, options, id: string) {
     const reply = downloads.get(url);
+    const totalBytes = reply?.body.length ?? 0;
+    const halfway = { uuid: id, data: { bytesWritten: totalBytes >> 1, totalBytes } };
+    if (reply) progressListeners.forEach((listener) => listener(halfway));
     await new Promise((answer, fail) => {
       cancellations.set(id, () => fail(new Error('Canceled')));
       Promise.resolve(reply?.after).then(answer, fail);

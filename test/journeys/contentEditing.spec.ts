@@ -43,11 +43,18 @@ test('an editor pages, searches, drafts, publishes together and deletes', async 
 
   await openRecord(admin, 'Dicionário', 'Içamento de exemplo');
   await admin.button('Excluir registro').click();
+  const address = admin.url();
   await admin.review('admin-term-removal');
   expect(await servedRecords(server, 'terms')).toHaveLength(terms.length + 2);
   await admin.button('Excluir').click();
   await expect(admin.text('Nada encontrado')).toBeVisible();
   expect(await servedRecords(server, 'terms')).toHaveLength(terms.length + 1);
+
+  await admin.goto(address);
+  await expect(admin.text('Este registro não existe ou foi excluído.')).toBeVisible();
+  await admin.goto(`${server.url}/admin/conteudo/outro`);
+  await admin.button('Ir para o início').click();
+  await expect(admin.text('A fazer')).toBeVisible();
 });
 
 test('a refused save keeps what was typed and overwrites nothing', async ({ admin, server }) => {

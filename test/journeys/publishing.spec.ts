@@ -5,17 +5,22 @@ import { expect, test } from '../support/journey';
 const MARKUP = '<script>console.error(1)</script><img src onerror=console.error(2)> &amp;';
 const marked = (text) => `${text} ${MARKUP}`;
 
-/** How each kind is typed in the admin, and the way to its `text` in the app. */
+/** How each kind is typed in the admin, and the way to its marked text in the app. */
 const KINDS = [
   {
     resource: 'terms',
     area: 'Dicionário',
     fields: { Termo: 'Aba de exemplo', Definição: marked('Definição') },
+    async open(phone) {
+      await phone.openRow('Estudo', 'Dicionário');
+      await phone.button('Aba de exemplo').click();
+    },
   },
   {
     resource: 'tips',
     area: 'Dicas',
     fields: { Tema: 'Andaimes', Título: marked('Dica'), Texto: 'Texto de exemplo.' },
+    open: (phone) => phone.openRow('Estudo', 'Dicas'),
   },
   {
     resource: 'books',
@@ -25,6 +30,7 @@ const KINDS = [
       Descrição: marked('Livro'),
       'Endereço do PDF': 'https://example.org/livro.pdf',
     },
+    open: (phone) => phone.openRow('Estudo', 'Livros'),
   },
   {
     resource: 'questions',
@@ -41,6 +47,12 @@ const KINDS = [
         await admin.field('Texto').nth(index).fill(`Opção ${index}`);
       await admin.getByRole('radio', { name: 'Correta' }).nth(1).click();
     },
+    async open(phone) {
+      await phone.openRow('Estudo', 'Quiz');
+      await phone.button(/^Banca/).click();
+      await phone.getByRole('radio', { name: 'Banca de exemplo' }).click();
+      await phone.button('Começar').click();
+    },
   },
   {
     resource: 'courses',
@@ -49,6 +61,11 @@ const KINDS = [
       Título: 'Curso de exemplo',
       'Título da aula': 'Aula de exemplo',
       'Texto da aula': marked('Aula'),
+    },
+    async open(phone) {
+      await phone.openRow('Estudo', 'Cursos');
+      await phone.text('Curso de exemplo').click();
+      await phone.text('Aula de exemplo').click();
     },
   },
   {
@@ -121,7 +138,6 @@ async function publish(admin, { resource, area, fields, finishForm }) {
   await admin.review(`admin-${resource}-form`);
   await admin.button('Salvar e publicar').click();
   await expect(admin.text(/^\d+ registros?$/)).toBeVisible();
-  await admin.review(`admin-${resource}-list`);
 }
 
 test('each kind of content goes from the admin to the app, and stays there offline', async ({
@@ -138,11 +154,13 @@ test('each kind of content goes from the admin to the app, and stays there offli
     { publishedAt: '2027-01-06T01:30:00.000Z' },
   ]);
   await admin.openArea('Notícias');
-  await expect(admin.text(marked('Notícia'))).toBeVisible();
+  await expect(admin.text(/^05\/01\/2027, 22:30/)).toBeVisible();
+  await admin.text(marked('Notícia')).click();
+  await expect(admin.field('Hora (Brasília)')).toHaveValue('22:30');
 
   const phone = await openPhone();
   for (const connection of ['online', 'offline']) {
-    for (const { resource, fields, open } of KINDS.filter((kind) => kind.open)) {
+    for (const { resource, fields, open } of KINDS) {
       await test.step(`${resource}, ${connection}`, async () => {
         const text = Object.values(fields).find((typed) => typed.includes(MARKUP));
         const cache = `server-cache/${resource === 'questions' ? 'quiz' : resource}`;

@@ -90,7 +90,7 @@ test('a bad field is refused by name, and nothing is stored', async ({ server })
     ['vacancies', 'applyUrl', 'mailto:vagas@example.org'],
     ['vacancies', 'state', 'XX'],
     ['books', 'pdfUrl', 'example.org/livro.pdf'],
-    ['books', 'pdfUrl', 'http://fundacentro.gov.br.example.org/livro.pdf'],
+    ['books', 'pdfUrl', 'http://arquivosbiblioteca.fundacentro.gov.br.example.org/livro.pdf'],
     ['books', 'coverUrl', 'http://example.org/capa.png'],
     ['holidays', 'date', '2027-02-29'],
     ['daily-talks', 'minutes', 2.5],

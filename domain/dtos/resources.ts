@@ -21,10 +21,12 @@ import { pageQuerySchema } from './page';
 const ID = { id: true } as const;
 export const NO_RIGHT_OPTION = 'Marque uma das alternativas como correta.';
 
-// Phones refuse to download over plain http, except from Fundacentro.
+// The one site that frontend/app.json lets phones reach over plain http.
+const FUNDACENTRO_FILES = 'http://arquivosbiblioteca.fundacentro.gov.br/';
+
 const downloadUrl = webUrl.refine(
-  (url) => /^(https:|http:\/\/([\w-]+\.)*fundacentro\.gov\.br\/)/i.test(url),
-  'Use um endereço https://. Com http://, o app só baixa arquivos da Fundacentro.',
+  (url) => /^https:/i.test(url) || url.startsWith(FUNDACENTRO_FILES),
+  'Use um endereço https://. Com http://, o app só baixa da biblioteca da Fundacentro.',
 );
 
 const bookInputSchema = bookSchema

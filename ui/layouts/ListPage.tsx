@@ -5,6 +5,7 @@ import { LoadFallback, type LoadState } from '../feedback/LoadFallback';
 import { AddButton, type AddButtonProps } from '../fields/AddButton';
 import { SPACE } from '../theme/tokens';
 import { GroupHeader } from './GroupHeader';
+import { ListCell } from './ListCell';
 import { PagingBar, type PagingBarProps } from './PagingBar';
 import { Stack } from './Stack';
 import { useScrollFrame } from './useScrollFrame';
@@ -56,10 +57,11 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
           key={paging?.page}
           {...useScrollFrame(load, add && ROOM_FOR_ADD_BUTTON)}
           ref={ref}
-        onLoad={props.onLoad}
+          onLoad={props.onLoad}
           data={items ?? []}
           keyExtractor={keyOf}
           renderItem={renderRow}
+          CellRendererComponent={ListCell}
           maintainVisibleContentPosition={NO_ANCHOR}
           ListHeaderComponent={
             <Stack gap="lg" style={styles.header}>

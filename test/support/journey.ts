@@ -12,7 +12,9 @@ process.execArgv.push('--import', 'tsx');
 const DESKTOP = { viewport: { width: 1280, height: 900 }, locale: 'pt-BR', timezoneId: 'UTC' };
 
 // Chromium logs every refused request, and Paper asks for a native animation driver even in a browser.
-const NOT_OURS = /^(Failed to load resource|Animated: `useNativeDriver` is not supported)/;
+// Playwright's clock is a script, which the admin's script-free NR preview refuses.
+const NOT_OURS =
+  /^(Failed to load resource|Animated: `useNativeDriver` is not supported|Blocked script execution in 'about:srcdoc')/;
 
 const isComplaint = (message) =>
   ['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text());

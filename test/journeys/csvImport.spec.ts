@@ -84,6 +84,11 @@ test('templates import back, and items make a checklist and then its next versio
     expect(template.toString('hex', 0, 3)).toBe('efbbbf');
     await pick(admin, template, (await download).suggestedFilename());
   }
+  async function nameChecklist() {
+    await admin.button('NR').click();
+    await choose(admin, /^NR-35/);
+    await admin.field('Título').fill('Checklist de exemplo');
+  }
   const find = async (path, title) =>
     (await server.get(path)).body.find((record) => record.title === title);
 
@@ -99,24 +104,30 @@ test('templates import back, and items make a checklist and then its next versio
   await admin.button('Publicar a versão 1').click();
   await expect(admin.text('Informe a NR e o título.')).toBeVisible();
   await admin.review('csv-new-checklist');
-  await admin.button('NR').click();
-  await choose(admin, /^NR-35/);
-  await admin.field('Título').fill('Checklist de exemplo');
+  await nameChecklist();
   await admin.button('Publicar a versão 1').click();
   await expect(admin.text('Versão 1 publicada.')).toBeVisible();
 
-  await openImport(admin, 'Checklists');
-  await pick(admin, Buffer.from('Pergunta;Referência\nPergunta de exemplo?;35.10'));
+  await admin.button('Importar CSV').click();
+  const rows = [1, 2, 3, 4].map((n) => [`Pergunta de exemplo ${n}?`, '35.10']);
+  await pick(admin, csvFile([['Pergunta', 'Referência'], ...rows]));
+  await nameChecklist();
+  await expect(admin.text(/já existe. Escolha-o como destino/)).toBeVisible();
+  await admin.review('csv-title-taken');
   await admin.button('Checklist: Novo checklist').click();
   await choose(admin, /Checklist de exemplo/);
   await choose(admin, /^Substituir/);
-  await expect(summary(admin)).toHaveText(/1 item sai.*1 linha nova/);
+  await expect(summary(admin)).toHaveText(/1 item sai.*4 linhas novas/);
   await admin.review('csv-replace');
+  await admin.button('Mostrar mais: 4 linhas novas').scrollIntoViewIfNeeded();
+  await admin.review('csv-more-rows');
+  await admin.button('Mostrar mais: 4 linhas novas').click();
+  await expect(admin.text('Pergunta de exemplo 4?')).toBeVisible();
   await choose(admin, /^Acrescentar/);
   await admin.button('Publicar a versão 2').click();
   await expect(admin.text('Versão 2 publicada.')).toBeVisible();
   expect(await find('/checklists', 'Checklist de exemplo')).toMatchObject({
     version: 2,
-    items: [{ reference: '35.4.1' }, { section: 'Geral', reference: '35.10' }],
+    items: [{ reference: '35.4.1' }, ...rows.map(([text, reference]) => ({ text, reference }))],
   });
 });

@@ -1,10 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ChecklistCsvOptions, CsvOutcome, CsvPreview } from '@prumo/domain/dtos/csvImport';
 import { Refusal } from '@prumo/domain/dtos/errors';
-import { checklistInputSchema } from '@prumo/domain/models/checklist';
-import { countOf, foldText } from '@prumo/domain/rules/text';
+import { MAX_CHECKLIST_ITEMS } from '@prumo/domain/models/checklist';
+import { foldText, formatNumber } from '@prumo/domain/rules/text';
 import { fingerprintOf, planImport, refuseProblems } from '../../importers/csv/planImport';
-import { checklistItemSheet, type ItemInput } from '../../importers/csv/sheets/checklistItemSheet';
+import {
+  checklistItemSheet,
+  type ItemInput,
+  itemSheetFor,
+} from '../../importers/csv/sheets/checklistItemSheet';
 import { listChecklists, publishChecklist } from '../checklists';
 import type { Context } from '../context';
 import { firstSpelling } from './firstSpelling';
@@ -38,11 +42,10 @@ function bySection(items: ItemInput[]) {
   return [...sections.values()].flat();
 }
 
-function refuseTooMany(items: ItemInput[]) {
-  const [issue] = checklistInputSchema.shape.items.safeParse(items).error?.issues ?? [];
-  if (issue?.code !== 'too_big') return;
-  const size = countOf(items.length, 'item', 'itens');
-  throw new Refusal('not_allowed', `O checklist ficaria com ${size}. ${issue.message}`);
+function refuseTooMany({ length }: ItemInput[]) {
+  if (length <= MAX_CHECKLIST_ITEMS) return;
+  const cause = `O checklist ficaria com ${formatNumber(length)} itens.`;
+  throw new Refusal('not_allowed', `${cause} O máximo é ${formatNumber(MAX_CHECKLIST_ITEMS)}.`);
 }
 
 async function plan(context: Context, file: Buffer, options: ChecklistCsvOptions) {
@@ -50,7 +53,8 @@ async function plan(context: Context, file: Buffer, options: ChecklistCsvOptions
   const target = await findTarget(context, options);
   const current = target?.items.map(({ id, checklistId, order, ...item }) => item) ?? [];
   const stored = new Map(current.map(fingerprint));
-  const read = await planImport(checklistItemSheet, file, stored, replace ? 'changed' : 'differs');
+  const sheet = itemSheetFor(current);
+  const read = await planImport(sheet, file, stored, replace ? 'changed' : 'differs');
 
   const wanted = replace ? read.items : [...current, ...read.newItems];
   refuseTooMany(wanted);

@@ -48,6 +48,12 @@ test('added items join their section in one next version', async ({ server }) =>
   expect((await preview(server, [ANCHORED, TRAINED], target)).checklist.version).toBeNull();
 });
 
+test('a file with no sections does not add the same questions again', async ({ server }) => {
+  const file = 'Pergunta;Referência\nHá ancoragem?;35.10';
+  const { body } = await uploadCsv(server, 'checklist-items', file, await firstVersion(server));
+  expect(body).toEqual({ added: 0 });
+});
+
 test('replacing announces what it drops and changes, and repeats as nothing', async ({
   server,
 }) => {

@@ -1,14 +1,10 @@
-import { nrEntrySchema } from '@prumo/domain/models/nr';
 import { LoadFallback } from '@prumo/ui/feedback/LoadFallback';
 import { SelectField } from '@prumo/ui/fields/SelectField';
 import { TextField } from '@prumo/ui/fields/TextField';
-import { z } from 'zod';
 import type { ChecklistDestination } from '../../../hooks/csv/useChecklistDestination';
 import { NEW_RECORD } from '../../../hooks/useAdminNavigation';
-import { useServerData } from '../../../hooks/useServerData';
+import { useNrEntries } from '../../../hooks/useNrEntries';
 import { EitherChoice } from './EitherChoice';
-
-const nrsSchema = z.array(nrEntrySchema);
 
 interface DestinationFieldsProps {
   destination: ChecklistDestination;
@@ -18,7 +14,7 @@ interface DestinationFieldsProps {
 export function DestinationFields({ destination, showErrors }: DestinationFieldsProps) {
   const { targets, target, choice, change } = destination;
   const errors = showErrors ? destination.errors : undefined;
-  const nrs = useServerData('/nrs', nrsSchema);
+  const nrs = useNrEntries();
   if (!targets.data || !nrs.data) return <LoadFallback load={targets.data ? nrs : targets} />;
 
   const checklists = targets.data.map(({ id, nrId, title, version }) => ({

@@ -1,7 +1,8 @@
 import { type ChecklistInput, checklistItemInputSchema } from '@prumo/domain/models/checklist';
 import { CSV_COLUMNS } from '@prumo/domain/rules/csvColumns';
+import { foldText } from '@prumo/domain/rules/text';
 import { z } from 'zod';
-import type { Sheet } from '../sheet';
+import type { Cells, Sheet } from '../sheet';
 import { blankOr, wholeNumberIn } from './cells';
 
 export type ItemInput = ChecklistInput['items'][number];
@@ -68,3 +69,13 @@ export const checklistItemSheet: Sheet<ItemInput> = {
     ],
   }),
 };
+
+/** Where a row names no section, a question that the checklist already asks keeps its own. */
+export function itemSheetFor(current: ItemInput[]): Sheet<ItemInput> {
+  const sections = new Map(current.map((item) => [foldText(item.text), item.section]));
+  const withSection = (cells: Cells) => ({
+    ...cells,
+    section: cells.section || sections.get(foldText(cells.text ?? '')),
+  });
+  return { ...checklistItemSheet, schema: z.preprocess(withSection, checklistItemSheet.schema) };
+}

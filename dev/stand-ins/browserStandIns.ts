@@ -6,11 +6,16 @@ import { browserPrinter } from './browserPrinter';
 import { browserSharing } from './browserSharing';
 import { createFakeServer } from './fakeServer/fakeServer';
 
-/** What only a phone has, done with what a browser has. `?server=…` also replaces the server. */
+/**
+ * What only a phone has, done with what a browser has. `?server=…` also replaces the server, and
+ * `?billing=none` takes the store away.
+ */
 export function browserStandIns(): Partial<Services> {
-  const behaviour = new URLSearchParams(location.search).get('server');
+  const query = new URLSearchParams(location.search);
+  const behaviour = query.get('server');
   return {
     ...(behaviour && { server: createFakeServer(behaviour) }),
+    ...(query.get('billing') === 'none' && { billing: undefined }),
     files: browserFiles,
     printer: browserPrinter,
     sharing: browserSharing,

@@ -43,7 +43,9 @@ export const indicatorSchema = z.object({
   id: uuid,
   group: requiredText(80),
   label: requiredText(160),
-  value: z.number('Informe um número.'),
+  value: z
+    .number('Informe um número.')
+    .refine((value) => Math.abs(value) < 1e15, 'Use no máximo 15 algarismos.'),
   unit: optionalText(40),
   period: requiredText(40),
   source: requiredText(200),

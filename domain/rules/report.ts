@@ -42,13 +42,20 @@ function sectionsOf(lines: ReportLine[]): ReportSection[] {
   });
 }
 
+const trimmed = (remark: Remark): Remark => ({
+  ...remark,
+  note: remark.note.trim(),
+  action: remark.action.trim(),
+  responsible: remark.responsible.trim(),
+});
+
 const gravestFirst = (a: ReportLine, b: ReportLine) =>
   (b.infractionGrade ?? 0) - (a.infractionGrade ?? 0) || a.position - b.position;
 
 export function buildReport(audit: Audit, items: readonly AuditItem[]): Report {
   const lines = items.map((item, index) => ({
     ...item,
-    ...(audit.remarks[index] ?? EMPTY_REMARK),
+    ...trimmed(audit.remarks[index] ?? EMPTY_REMARK),
     position: index + 1,
     answer: audit.answers[index] ?? null,
   }));

@@ -11,7 +11,7 @@ const reportOf = (letters, changes?) =>
 
 test('findings are numbered gravest first, in checklist order within a grade, ungraded last', () => {
   const { findings } = reportOf('nyynnyannn', {
-    remarks: { 8: { ...EMPTY_REMARK, note: 'Solto' } },
+    remarks: { 8: { ...EMPTY_REMARK, note: 'Solto\n\n' } },
   });
   expect(findings.map((nc) => [nc.label, nc.position, nc.infractionGrade, nc.note])).toEqual([
     ['NC 1', 4, 4, ''],

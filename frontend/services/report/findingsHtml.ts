@@ -55,19 +55,16 @@ export function findingsHtml({ audit, findings }: Report, photos: ReportPhotos) 
     ]);
   }
   return headed(
-    html`${heading}<small
-        >Em ordem de gravidade, pelo grau da infração no Anexo II da NR-28 (de 4 a 1). Um item sem
-        grau não consta daquele anexo, o que não diminui o seu risco.</small
-      >`,
+    heading,
     findings.map((finding) => findingHtml(finding, audit.nrId, photos)),
   );
 }
 
 export function actionPlanHtml({ findings }: Report) {
   const rows = findings.map(
-    ({ label, reference, action, responsible, dueDate }) =>
+    ({ label, reference, text, action, responsible, dueDate }) =>
       html`<tr>
-        <td><b>${label}</b><small>${reference}</small></td>
+        <td><b>${label}</b> · ${reference}<small>${text}</small></td>
         <td><span class="typed">${action}</span></td>
         <td>${responsible}</td>
         <td>${formatDay(dueDate)}</td>
@@ -79,10 +76,10 @@ export function actionPlanHtml({ findings }: Report) {
       <table class="plan">
         <thead>
           <tr>
-            <th width="16%">Item</th>
+            <th width="32%">Não conformidade</th>
             <th>Ação corretiva</th>
-            <th width="22%">Responsável</th>
-            <th width="13%">Prazo</th>
+            <th width="18%">Responsável</th>
+            <th width="12%">Prazo</th>
           </tr>
         </thead>
         ${rows}

@@ -40,7 +40,7 @@ function checklistHtml({ sections, findings }: Report) {
 }
 
 const signaturesHtml = ({ audit, code }: Report) =>
-  html`<div class="together">
+  html`<div class="closing together">
     <h2>Assinaturas</h2>
     <p>
       O relatório ${code}, revisão ${audit.revision}, registra o que foi observado nos itens acima,

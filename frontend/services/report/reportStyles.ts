@@ -17,7 +17,7 @@ export const reportStyles = (footer: string): Markup => ({
   @bottom-right { content: "Página " counter(page) " de " counter(pages); font: 8pt Helvetica, Arial, sans-serif; color: ${GREY}; }
 }
 * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { font: 10pt/1.35 Helvetica, Arial, sans-serif; color: #1C1B1F; overflow-wrap: anywhere; }
+body { padding: 0 1pt; font: 10pt/1.35 Helvetica, Arial, sans-serif; color: #1C1B1F; overflow-wrap: anywhere; }
 header { display: flex; justify-content: space-between; align-items: flex-end; gap: 16pt; padding-bottom: 8pt; border-bottom: 2pt solid ${BLUE}; }
 h1 { font-size: 20pt; line-height: 1.2; color: ${BLUE}; }
 h2 { font-size: 12pt; color: ${BLUE}; margin: 16pt 0 6pt; break-after: avoid; }
@@ -38,6 +38,8 @@ small { display: block; font-size: 8pt; font-weight: normal; }
 .figures div + div { border-left: 1pt solid ${RULE}; }
 .figures b { display: block; font-size: 24pt; line-height: 1.15; }
 .figures .score { color: ${BLUE}; }
+.grades { display: flex; flex-wrap: wrap; align-items: baseline; gap: 6pt; margin: 10pt 0 4pt; font-size: 9pt; }
+.grades span { padding: 2pt 7pt; border: 0.75pt solid ${GREY}; border-radius: 3pt; }
 .sections { margin-top: 8pt; }
 .sections td { vertical-align: middle; }
 .bar { border: 0.75pt solid ${GREY}; }
@@ -48,13 +50,14 @@ small { display: block; font-size: 8pt; font-weight: normal; }
 .grade { flex: none; font-size: 9pt; font-weight: normal; }
 .evidence { margin-top: 8pt; }
 .photos { display: flex; gap: 6pt; align-items: flex-start; padding-top: 2pt; }
-.photos img { display: block; max-width: 32.4%; max-height: 170pt; }
-.photos.few img { max-width: 49%; }
+.photos img { display: block; max-width: 32.4%; max-height: 210pt; }
+.photos.few img { max-width: 49%; max-height: 180pt; }
 .missing { width: 32.4%; padding: 36pt 0; text-align: center; color: ${GREY}; border: 0.75pt dashed ${GREY}; }
 .plan td { height: 30pt; }
 .plan td, .plan th { padding: 3pt 5pt; border: 0.5pt solid ${GREY}; }
 .band { break-after: avoid; }
 .band th { padding: 4pt; background: #E3EBF4; }
+.closing { break-before: avoid; }
 .signatures { display: flex; gap: 40pt; padding: 54pt 12pt 0; }
 .signatures div { flex: 1; padding-top: 4pt; border-top: 0.75pt solid; text-align: center; }
 </style>`,

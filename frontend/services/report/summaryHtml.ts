@@ -1,6 +1,11 @@
 import { formatScore } from '@prumo/domain/rules/audit';
 import { dayOf, formatDay, timeOf } from '@prumo/domain/rules/dates';
-import type { Report, ReportSection } from '@prumo/domain/rules/report';
+import {
+  type Finding,
+  formatGrade,
+  type Report,
+  type ReportSection,
+} from '@prumo/domain/rules/report';
 import { html } from './markup';
 
 const fact = (label: string, value: string, span = 1) =>
@@ -41,7 +46,24 @@ function sectionRow({ title, totals: { yes, no, na, score } }: ReportSection) {
   </tr>`;
 }
 
-export function resultHtml({ totals, sections }: Report) {
+function gradesHtml(findings: Finding[]) {
+  const grades = findings.map(({ infractionGrade }) => infractionGrade);
+  const counts = [...new Set(grades)].map(
+    (grade) =>
+      html`<span
+        >${formatGrade(grade)}: <b>${grades.filter((other) => other === grade).length}</b></span
+      >`,
+  );
+  return html`<div class="together">
+    <p class="grades"><b>Não conformidades por gravidade</b> ${counts}</p>
+    <small
+      >O grau é o da infração no Anexo II da NR-28, de 4 (mais grave) a 1.
+      ${grades.includes(null) && 'A falta de grau não diminui o risco de um item.'}</small
+    >
+  </div>`;
+}
+
+export function resultHtml({ totals, sections, findings }: Report) {
   return html`<h2>Resultado</h2>
     <div class="figures">
       <div><b class="score">${formatScore(totals.score)}</b> de conformidade</div>
@@ -65,5 +87,6 @@ export function resultHtml({ totals, sections }: Report) {
         </tr>
       </thead>
       ${sections.map(sectionRow)}
-    </table>`;
+    </table>
+    ${findings.length > 0 && gradesHtml(findings)}`;
 }

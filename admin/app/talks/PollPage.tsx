@@ -21,7 +21,8 @@ function outcomeOf({ options, winnerOptionId }: EditorPoll): string {
 
 export function PollPage({ route, navigation }: PageProps<'Poll'>) {
   const { weekStart } = route.params;
-  const load = usePolls();
+  const validWeek = weekStartSchema.safeParse(weekStart).data;
+  const load = usePolls(validWeek);
   if (!load.data) return <Page load={load} />;
 
   const poll = load.data.find((other) => other.weekStart === weekStart);
@@ -47,7 +48,7 @@ export function PollPage({ route, navigation }: PageProps<'Poll'>) {
     );
   }
 
-  const canPlan = weekStartSchema.safeParse(weekStart).success && weekStart >= weekAt(new Date());
+  const canPlan = validWeek && validWeek >= weekAt(new Date());
   if (!poll && !canPlan) {
     return (
       <Page>

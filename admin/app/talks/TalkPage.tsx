@@ -1,3 +1,4 @@
+import { isoMonth } from '@prumo/domain/models/fields';
 import { monthsLeftToEditor } from '@prumo/domain/rules/pollCalendar';
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { Page } from '@prumo/ui/layouts/Page';
@@ -7,7 +8,7 @@ import type { PageProps } from '../../hooks/useAdminNavigation';
 
 export function TalkPage({ route, navigation }: PageProps<'Talk'>) {
   const { month } = route.params;
-  const load = useTalks();
+  const load = useTalks(isoMonth.safeParse(month).data);
   if (!load.data) return <Page load={load} />;
 
   const talk = load.data.find((other) => other.month === month);

@@ -6,6 +6,7 @@ import { Card } from '@prumo/ui/cards/Card';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { Button } from '@prumo/ui/fields/Button';
 import { FormText } from '@prumo/ui/fields/formFields';
+import type { TextFieldProps } from '@prumo/ui/fields/TextField';
 import { useState } from 'react';
 import { blankTheme, usePollForm } from '../../hooks/talks/usePollForm';
 import { PollResults } from '../cards/PollResults';
@@ -34,6 +35,15 @@ export function PollForm({ weekStart, poll, previous }: PollFormProps) {
   const { control } = form;
   const [pickingFor, setPickingFor] = useState<number>();
   const title = `Enquete de ${weekLabel(weekStart)}`;
+
+  const pickerFor = (index: number): Pick<TextFieldProps, 'hint' | 'action'> => ({
+    hint: index === 0 ? 'Digite um tema novo ou use a lupa para repetir um já usado.' : undefined,
+    action: {
+      icon: 'magnify',
+      label: 'Escolher um tema já usado',
+      onPress: () => setPickingFor(index),
+    },
+  });
 
   function pick(index: number, theme: Theme) {
     const options = { shouldDirty: true, shouldValidate: true };
@@ -90,16 +100,7 @@ export function PollForm({ weekStart, poll, previous }: PollFormProps) {
               control={control}
               name={`options.${index}.theme`}
               label="Nome do tema"
-              hint={
-                index === 0
-                  ? 'Digite um tema novo ou use a lupa para repetir um já usado.'
-                  : undefined
-              }
-              action={{
-                icon: 'magnify',
-                label: 'Escolher um tema já usado',
-                onPress: () => setPickingFor(index),
-              }}
+              {...(!hasVotes && pickerFor(index))}
             />
             <FormText
               control={control}

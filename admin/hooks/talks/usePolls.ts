@@ -8,8 +8,10 @@ const LIVE_RESULTS_MS = 3000;
 const pollsSchema = z.array(editorPollSchema);
 const themesSchema = z.array(themeSchema);
 
-/** Every poll, latest first, with counts that stay live while the page is in view. */
-export const usePolls = () =>
-  useServerData('/polls', pollsSchema, useIsFocused() ? LIVE_RESULTS_MS : undefined);
+/** Every poll or the last two up to a week, latest first, live while the page is in view. */
+export function usePolls(upTo?: string) {
+  const interval = useIsFocused() ? LIVE_RESULTS_MS : undefined;
+  return useServerData(upTo ? `/polls?upTo=${upTo}` : '/polls', pollsSchema, interval);
+}
 
 export const useThemes = () => useServerData('/themes', themesSchema);

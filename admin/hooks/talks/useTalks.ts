@@ -4,4 +4,6 @@ import { useServerData } from '../useServerData';
 
 const talksSchema = z.array(editorTalkSchema);
 
-export const useTalks = () => useServerData('/talks', talksSchema);
+/** Every talk, latest first, or only that month's. */
+export const useTalks = (month?: string) =>
+  useServerData(month ? `/talks?month=${month}` : '/talks', talksSchema);

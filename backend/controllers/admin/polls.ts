@@ -4,7 +4,7 @@ import {
   pollEditSchema,
   themeSchema,
 } from '@prumo/domain/dtos/pollPlan';
-import { uuid } from '@prumo/domain/models/fields';
+import { isoDate, uuid } from '@prumo/domain/models/fields';
 import { z } from 'zod';
 import { createPoll, deletePoll, editPoll, listPolls } from '../../services/talks/pollPlanning';
 import { listThemes } from '../../services/talks/themes';
@@ -22,9 +22,13 @@ export const adminPollsController: Controller = async (app, { context }) => {
   app.get(
     '/polls',
     {
-      schema: { summary: 'Every poll, latest first', response: { 200: z.array(editorPollSchema) } },
+      schema: {
+        summary: 'Every poll, or the last two up to a week, latest first',
+        querystring: z.object({ upTo: isoDate.optional() }),
+        response: { 200: z.array(editorPollSchema) },
+      },
     },
-    () => listPolls(context),
+    ({ query }) => listPolls(context, query.upTo),
   );
 
   app.post(

@@ -1,5 +1,5 @@
 import { editorTalkSchema, newTalkSchema, talkEditSchema } from '@prumo/domain/dtos/talkBooking';
-import { uuid } from '@prumo/domain/models/fields';
+import { isoMonth, uuid } from '@prumo/domain/models/fields';
 import { z } from 'zod';
 import { chooseTalk, editTalk, listTalks } from '../../services/talks/talks';
 import type { Controller } from '../controller';
@@ -8,9 +8,13 @@ export const adminTalksController: Controller = async (app, { context }) => {
   app.get(
     '/talks',
     {
-      schema: { summary: 'Every talk, latest first', response: { 200: z.array(editorTalkSchema) } },
+      schema: {
+        summary: 'Every talk, latest first, or one month’s',
+        querystring: z.object({ month: isoMonth.optional() }),
+        response: { 200: z.array(editorTalkSchema) },
+      },
     },
-    () => listTalks(context),
+    ({ query }) => listTalks(context, query.month),
   );
 
   app.post(

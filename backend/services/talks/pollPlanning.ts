@@ -13,7 +13,7 @@ import type { Database } from '../../data/database';
 import { pollOptions, polls } from '../../data/tables/talks';
 import type { Context } from '../context';
 import { settleUpToNow } from './settlement';
-import { selectPolls, type StoredPoll } from './storedPolls';
+import { latestUpTo, selectPolls, type StoredPoll } from './storedPolls';
 import { recordTheme } from './themes';
 
 const OPTIONS_LOCKED =
@@ -22,10 +22,12 @@ const OPTIONS_LOCKED =
 const forEditor = (poll: StoredPoll, week: string): EditorPoll =>
   poll.weekStart > week ? { ...poll, status: 'planned' } : poll;
 
-/** Every poll, newest first. */
-export async function listPolls(context: Context): Promise<EditorPoll[]> {
+/** Latest first: every poll, or the last two up to a week, which are all that its form needs. */
+export async function listPolls(context: Context, upTo?: string): Promise<EditorPoll[]> {
   const week = await settleUpToNow(context);
-  return (await selectPolls(context.db)).map((poll) => forEditor(poll, week)).reverse();
+  const { db } = context;
+  const found = await selectPolls(db, upTo ? latestUpTo(db, upTo, 2) : undefined);
+  return found.map((poll) => forEditor(poll, week)).reverse();
 }
 
 /** Editors take turns, since two plans that share themes would otherwise deadlock on them. */

@@ -2,24 +2,19 @@ import { Refusal } from '@prumo/domain/dtos/errors';
 import type { Poll } from '@prumo/domain/models/poll';
 import { addMonths } from '@prumo/domain/rules/dates';
 import { raceMonthOf } from '@prumo/domain/rules/pollCalendar';
-import { and, desc, eq, lte, max } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { polls } from '../../data/tables/talks';
 import type { Context } from '../context';
 import { settleUpToNow } from './settlement';
-import { selectPolls } from './storedPolls';
+import { latestUpTo, selectPolls, startedBy } from './storedPolls';
 
 // What voters may read. A poll is hidden until its week starts.
-const startedBy = (week: string) => lte(polls.weekStart, week);
 
 /** The open poll, or else the last closed one. */
 export async function currentPoll(context: Context): Promise<Poll> {
   const { db } = context;
   const week = await settleUpToNow(context);
-  const latest = db
-    .select({ week: max(polls.weekStart) })
-    .from(polls)
-    .where(startedBy(week));
-  const [poll] = await selectPolls(db, eq(polls.weekStart, latest));
+  const [poll] = await selectPolls(db, latestUpTo(db, week, 1));
   if (!poll) throw new Refusal('not_found', 'Ainda não há enquete.');
   return poll;
 }

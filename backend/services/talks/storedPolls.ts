@@ -1,6 +1,6 @@
 import type { Poll, PollOption } from '@prumo/domain/models/poll';
 import { weekEndsAt } from '@prumo/domain/rules/pollCalendar';
-import { eq, type SQL, sql } from 'drizzle-orm';
+import { desc, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '../../data/database';
 import { pollOptions, polls } from '../../data/tables/talks';
 
@@ -16,6 +16,19 @@ export const optionList = sql<PollOption[]>`json_agg(
     'votes', poll_options.votes
   ) order by poll_options.sequence
 )`;
+
+export const startedBy = (week: string) => lte(polls.weekStart, week);
+
+export const latestUpTo = (db: Database, week: string, count: number) =>
+  inArray(
+    polls.id,
+    db
+      .select({ id: polls.id })
+      .from(polls)
+      .where(startedBy(week))
+      .orderBy(desc(polls.weekStart))
+      .limit(count),
+  );
 
 /** The polls that match, oldest first, as last settled. */
 export async function selectPolls(db: Database, filter?: SQL): Promise<StoredPoll[]> {

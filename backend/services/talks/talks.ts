@@ -12,10 +12,14 @@ const withState = (talk: typeof talks.$inferSelect, now: Date): EditorTalk => ({
   ...talkStateAt(talk, now),
 });
 
-/** Every talk, the latest month first. */
-export async function listTalks(context: Context): Promise<EditorTalk[]> {
+/** Every talk, the latest first, or only that month's. */
+export async function listTalks(context: Context, month?: string): Promise<EditorTalk[]> {
   await settleUpToNow(context);
-  const rows = await context.db.select().from(talks).orderBy(desc(talks.month));
+  const rows = await context.db
+    .select()
+    .from(talks)
+    .where(month ? eq(talks.month, month) : undefined)
+    .orderBy(desc(talks.month));
   return rows.map((talk) => withState(talk, context.clock()));
 }
 

@@ -12,18 +12,25 @@ export const listThemes = ({ db }: Context): Promise<Theme[]> =>
     .where(inArray(themes.id, db.select({ id: pollOptions.themeId }).from(pollOptions)))
     .orderBy(themes.key);
 
-/** Finds or adds a theme's record. A new wording is kept for the polls planned from now on. */
-export async function recordTheme(db: Database, choice: ThemeChoice) {
-  const key = themeKey(choice);
-  const isName = typeof choice === 'string';
-  const wording = isName
-    ? { name: choice, description: '' }
-    : { name: choice.theme, description: choice.description };
+async function findOrAddTheme(
+  db: Database,
+  { theme, description }: Theme,
+  change: Partial<typeof themes.$inferInsert> = {},
+) {
+  const key = themeKey(theme);
   const [record] = await db
     .insert(themes)
-    .values({ key, ...wording })
-    .onConflictDoUpdate({ target: themes.key, set: isName ? { key } : wording })
+    .values({ key, name: theme, description })
+    .onConflictDoUpdate({ target: themes.key, set: { key, ...change } })
     .returning({ themeId: themes.id, theme: themes.name, description: themes.description });
   if (!record) throw new Error('An upsert returned no row.');
   return record;
+}
+
+/** Gives an option its theme and wording. A new wording is kept for polls planned from now on. */
+export async function recordTheme(db: Database, choice: ThemeChoice) {
+  if (typeof choice === 'string') return findOrAddTheme(db, { theme: choice, description: '' });
+  const { theme, description } = choice;
+  const rewording = description ? { name: theme, description } : { name: theme };
+  return { ...(await findOrAddTheme(db, choice, rewording)), description };
 }

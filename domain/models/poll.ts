@@ -3,7 +3,7 @@ import { isoDate, isoInstant, uuid } from './fields';
 
 const count = z.int().min(0);
 
-export const pollOptionSchema = z.object({
+const pollOptionSchema = z.object({
   id: uuid,
   /** The same for every option, in any poll, that names this theme. */
   themeId: uuid,

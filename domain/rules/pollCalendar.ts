@@ -2,7 +2,7 @@ import { addDays, addMonths, brasiliaDayOf, brasiliaInstant, monthOf, weekdayOf 
 
 // A week is named by its Monday, and runs on Brasília's clocks.
 
-export const mondayOf = (day: string) => addDays(day, -((weekdayOf(day) + 6) % 7));
+const mondayOf = (day: string) => addDays(day, -((weekdayOf(day) + 6) % 7));
 
 export const sundayOf = (weekStart: string) => addDays(weekStart, 6);
 

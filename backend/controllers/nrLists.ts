@@ -1,9 +1,7 @@
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
-import { nrSchema } from '@prumo/domain/models/nr';
-import type { Context } from '../services/context';
-import { listNrEntries, listNrs } from '../services/nrs/catalogue';
+import type { NrEntry } from '@prumo/domain/models/nr';
 import { hashOf } from '../services/nrs/texts';
 
 // Every `since` selects other NRs, out of megabytes of text. So each NR is serialised and compressed
@@ -15,6 +13,8 @@ interface Piece {
 }
 
 type NrPiece = Piece & { version: number; hash: string };
+
+type LoadNrs = () => Promise<NrEntry[]>;
 
 const JOINABLE = { finishFlush: constants.Z_SYNC_FLUSH };
 const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 255]);
@@ -39,10 +39,10 @@ function* gzipOf(pieces: Piece[]) {
   yield trailer;
 }
 
-async function preparePieces(context: Context, known: NrPiece[]) {
+async function preparePieces(load: LoadNrs, known: NrPiece[]) {
   const pieces: NrPiece[] = [];
-  for (const nr of await listNrs(context)) {
-    const json = JSON.stringify(nrSchema.parse(nr));
+  for (const nr of await load()) {
+    const json = JSON.stringify(nr);
     const hash = hashOf(json);
     pieces.push(
       known.find((piece) => piece.hash === hash) ?? {
@@ -56,14 +56,13 @@ async function preparePieces(context: Context, known: NrPiece[]) {
   return pieces;
 }
 
-/** Gives the reply that lists, with their bodies, the NRs above a version. */
-export function createNrLists(context: Context) {
+/** Gives the reply that lists the NRs above a version. It loads them again when `state` changes. */
+export function createNrLists(load: LoadNrs) {
   let known: NrPiece[] = [];
   let latest: { state: string; pieces: Promise<NrPiece[]> } | undefined;
 
-  async function currentPieces() {
-    const state = JSON.stringify(await listNrEntries(context));
-    if (latest?.state !== state) latest = { state, pieces: preparePieces(context, known) };
+  async function currentPieces(state: string) {
+    if (latest?.state !== state) latest = { state, pieces: preparePieces(load, known) };
     try {
       return (known = await latest.pieces);
     } catch (error) {
@@ -72,8 +71,8 @@ export function createNrLists(context: Context) {
     }
   }
 
-  return async (since: number) => {
-    const chosen = (await currentPieces()).filter(({ version }) => version > since);
+  return async (since: number, state: string) => {
+    const chosen = (await currentPieces(state)).filter(({ version }) => version > since);
     const pieces = [OPEN, ...chosen.flatMap((piece) => [COMMA, piece]).slice(1), CLOSE];
     return {
       etag: `W/"${hashOf(chosen.map(({ hash }) => hash).join())}"`,

@@ -1,7 +1,7 @@
 import { nrId } from '@prumo/domain/models/fields';
 import { nrEntrySchema, nrSchema } from '@prumo/domain/models/nr';
 import { z } from 'zod';
-import { getNr, listNrEntries } from '../services/nrs/catalogue';
+import { getNr, listNrEntries, listNrs } from '../services/nrs/catalogue';
 import type { Controller } from './controller';
 import { createNrLists } from './nrLists';
 import { sendPrepared } from './replyCache';
@@ -12,13 +12,19 @@ const listQuerySchema = z.object({
 });
 
 export const nrsController: Controller = async (app, { context, cache }) => {
-  const listWithBodies = createNrLists(context);
+  const loadEntries = async () => z.array(nrEntrySchema).parse(await listNrEntries(context));
+  const listWithoutBodies = createNrLists(loadEntries);
+  const listWithBodies = createNrLists(async () => z.array(nrSchema).parse(await listNrs(context)));
+
+  // Helmet's other headers protect pages. Here they would be most of a daily sync's bytes.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+  });
 
   app.get(
     '/nrs',
     {
-      // Every phone asks daily, and this header, which only pages need, is a third of the answer.
-      helmet: { contentSecurityPolicy: false },
+      helmet: false,
       schema: {
         summary: 'The NRs, in number order',
         querystring: listQuerySchema,
@@ -26,17 +32,17 @@ export const nrsController: Controller = async (app, { context, cache }) => {
       },
     },
     async ({ query: { since, body } }, reply) => {
-      if (body === 'true') return sendPrepared(reply, await listWithBodies(since));
-      return cache.send(reply, `nrs since ${since}`, async () => {
-        const entries = z.array(nrEntrySchema).parse(await listNrEntries(context));
-        return entries.filter(({ version }) => version > since);
-      });
+      const catalogue = await cache.prepare('nrs', loadEntries);
+      if (body === 'false' && since === 0) return sendPrepared(reply, catalogue);
+      const list = body === 'true' ? listWithBodies : listWithoutBodies;
+      return sendPrepared(reply, await list(since, catalogue.etag));
     },
   );
 
   app.get(
     '/nrs/:id',
     {
+      helmet: false,
       schema: {
         summary: 'One NR, with its body',
         params: z.object({ id: nrId }),

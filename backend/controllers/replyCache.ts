@@ -51,10 +51,12 @@ export function createReplyCache() {
     ignoreFetchAbort: true,
     fetchMethod: async (_key, previous, { context: load }) => prepareReply(await load(), previous),
   });
+  const prepare = (key: string, load: Load) => replies.forceFetch(key, { context: load });
   return {
+    prepare,
     /** Sends what `load` returns. Fastify does not serialise it, so `load` applies the reply's schema. */
     send: async (reply: FastifyReply, key: string, load: Load) =>
-      sendPrepared(reply, await replies.forceFetch(key, { context: load })),
+      sendPrepared(reply, await prepare(key, load)),
     clear: () => replies.clear(),
   };
 }

@@ -65,6 +65,7 @@ export function TextField({
         onChangeText={onChange}
         contentStyle={[
           action && styles.besideAction,
+          lines > 1 && styles.underLabel,
           lines > 1 && { minHeight: lines * LINE_HEIGHT + 2 * SPACE.lg },
         ]}
       />
@@ -80,5 +81,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   besideAction: { paddingRight: TOUCH_TARGET },
+  // Text that scrolls would otherwise run through the label.
+  underLabel: { marginTop: SPACE.sm, paddingTop: SPACE.sm },
   action: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
 });

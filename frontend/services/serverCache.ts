@@ -39,7 +39,8 @@ export async function fetchCopy(
   const reply = await server.get(source.path, known?.etag);
   if (reply.status === 304 && known) return known;
   const missing = refusalCode(reply) === 'not_found';
-  if (reply.status !== 200 && !missing) throw new Error(`${source.path} answered ${reply.status}.`);
+  const found = reply.status === 200 && reply.body !== null;
+  if (!found && !missing) throw new Error(`${source.path} answered ${reply.status}.`);
 
   const copy: ServerCopy = { etag: reply.etag, data: source.parse(missing ? null : reply.body) };
   // The screen does not wait for the disk, and a full one must not hide what has just arrived.

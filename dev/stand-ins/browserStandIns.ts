@@ -14,7 +14,7 @@ export function browserStandIns(): Partial<Services> {
   const query = new URLSearchParams(location.search);
   const behaviour = query.get('server');
   return {
-    ...(behaviour && { server: createFakeServer(behaviour) }),
+    ...(behaviour && { server: createFakeServer(behaviour, Number(query.get('delay'))) }),
     ...(query.get('billing') === 'none' && { billing: undefined }),
     files: browserFiles,
     printer: browserPrinter,

@@ -3,8 +3,6 @@ import { PAGE_SIZE } from '@prumo/domain/dtos/page';
 import type { ServerClient, ServerReply } from '@prumo/frontend/services/serverClient';
 import { LISTS, POLL, RECORDS } from './fixtures';
 
-const DELAY_MS = 8000;
-
 type Answer = (path: string) => Promise<ServerReply>;
 
 function refusal(code: ErrorCode, extra?: object): ServerReply {
@@ -28,7 +26,6 @@ function fixtureAt(path: string, { empty = false } = {}): ServerReply {
 const BEHAVIOURS: Record<string, Answer> = {
   fixtures: async (path) => fixtureAt(path),
   empty: async (path) => fixtureAt(path, { empty: true }),
-  slow: (path) => new Promise((answer) => setTimeout(() => answer(fixtureAt(path)), DELAY_MS)),
   404: async () => refusal('not_found'),
   409: async (path) =>
     isVote(path)
@@ -38,8 +35,10 @@ const BEHAVIOURS: Record<string, Answer> = {
 };
 
 /** A server that answers from fixtures, in one of the ways above. */
-export function createFakeServer(behaviour: string): ServerClient {
+export function createFakeServer(behaviour: string, delayMs: number): ServerClient {
   const answer = BEHAVIOURS[behaviour];
   if (!answer) throw new Error(`The fake server knows: ${Object.keys(BEHAVIOURS).join(', ')}.`);
-  return { get: answer, post: answer };
+  const delayed: Answer = (path) =>
+    new Promise((done) => setTimeout(done, delayMs)).then(() => answer(path));
+  return { get: delayed, post: delayed };
 }

@@ -13,26 +13,29 @@ const cleartext = (permitted) => ({ $: { cleartextTrafficPermitted: permitted } 
 
 // Once this file exists, Android ignores the `usesCleartextTraffic` that lets a debug build
 // reach Metro. So each debug build type gets a file of its own that allows every host.
-const rulesBySourceSet = (hosts) => ({
+const rulesBySourceSet = (domains) => ({
   main: {
     'base-config': cleartext(false),
     'domain-config': {
       ...cleartext(true),
-      domain: hosts.map((host) => ({ $: { includeSubdomains: false }, _: host })),
+      domain: domains.map((domain) => ({ $: { includeSubdomains: true }, _: domain })),
     },
   },
   debug: { 'base-config': cleartext(true) },
   debugOptimized: { 'base-config': cleartext(true) },
 });
 
-/** Lets a release reach the named hosts, and no others, over plain http. */
-module.exports = function withPlainHttpHosts(config, { hosts }) {
+/** Lets a release reach the named domains and their subdomains, and nothing else, over plain http. */
+module.exports = function withPlainHttpDomains(config, { domains }) {
   config = withInfoPlist(config, (mod) => {
     const security = (mod.modResults.NSAppTransportSecurity ??= {});
     security.NSAllowsArbitraryLoads = false;
     security.NSExceptionDomains ??= {};
-    for (const host of hosts) {
-      security.NSExceptionDomains[host] = { NSExceptionAllowsInsecureHTTPLoads: true };
+    for (const domain of domains) {
+      security.NSExceptionDomains[domain] = {
+        NSIncludesSubdomains: true,
+        NSExceptionAllowsInsecureHTTPLoads: true,
+      };
     }
     return mod;
   });
@@ -47,7 +50,7 @@ module.exports = function withPlainHttpHosts(config, { hosts }) {
     'android',
     async (mod) => {
       const sources = join(mod.modRequest.platformProjectRoot, 'app/src');
-      for (const [sourceSet, rules] of Object.entries(rulesBySourceSet(hosts))) {
+      for (const [sourceSet, rules] of Object.entries(rulesBySourceSet(domains))) {
         await XML.writeXMLAsync({
           path: join(sources, sourceSet, `res/xml/${RESOURCE}.xml`),
           xml: { 'network-security-config': rules },

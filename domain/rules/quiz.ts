@@ -35,7 +35,7 @@ export const questionCount = (count: number) => countOf(count, 'questão', 'ques
 export function matchingLabel(matching: number, size: number) {
   const available = countOf(matching, 'questão disponível', 'questões disponíveis');
   return matching < size
-    ? `Só ${available}: o quiz terá ${matching} em vez de ${size}.`
+    ? `Só ${available}.\nO quiz terá ${matching} em vez de ${size}.`
     : available;
 }
 

@@ -49,7 +49,7 @@ test('the score counts the right answers, and the mistakes are all the others', 
 
 test('setup says when the quiz will be shorter than asked', () => {
   expect(matchingLabel(5, 5)).toBe('5 questões disponíveis');
-  expect(matchingLabel(1, 5)).toBe('Só 1 questão disponível: o quiz terá 1 em vez de 5.');
+  expect(matchingLabel(1, 5)).toBe('Só 1 questão disponível.\nO quiz terá 1 em vez de 5.');
 });
 
 const TOPICS = ['NR-10', 'Ética', 'NR-4', 'ETICA', 'Ruído', 'andaimes'];

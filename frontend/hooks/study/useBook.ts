@@ -8,7 +8,7 @@ import {
   openBook,
   removeBook,
 } from '../../store/study/bookThunks';
-import { useAppDispatch, useAppSelector } from '../useAppStore';
+import { useAppSelector, useAppStore } from '../useAppStore';
 
 const PROBLEMS: Record<BookProblem, string> = {
   notPdf: 'O site do livro não enviou um PDF. Tente mais tarde ou em outra rede.',
@@ -20,7 +20,7 @@ const PROBLEMS: Record<BookProblem, string> = {
 };
 
 export function useBook(book: Book) {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const toast = useToast();
 
   async function run(work: BookWork) {
@@ -28,10 +28,16 @@ export function useBook(book: Book) {
     if (problem) toast(PROBLEMS[problem], 'error');
   }
 
+  async function download() {
+    await run(downloadBook(book));
+    // The user may be on another screen by now.
+    if (getState().books[book.id]) toast('Livro baixado.', 'success');
+  }
+
   return {
     stored: useAppSelector(({ books }) => books[book.id]),
     progress: useAppSelector(({ bookDownloads }) => bookDownloads[book.id]),
-    download: () => run(downloadBook(book)),
+    download,
     cancel: () => cancelBookDownload(book.id),
     open: () => run(openBook(book.id)),
     remove: () => run(removeBook(book.id)),

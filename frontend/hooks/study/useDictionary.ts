@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { TERMS } from '../../services/study/studySources';
 import { useServerData } from '../useServerData';
 
-/** The terms that match by name, from A to Z, and then those that match by their definition. */
+/** The terms under their letters or, in a search, under where they matched. */
 export function useDictionary(search: string) {
   const load = useServerData(TERMS);
   const found = useMemo(() => {
@@ -15,9 +15,10 @@ export function useDictionary(search: string) {
       ({ definition }) => definition,
     );
     const mentions = new Set(byText);
+    const placeOfMatch = (entry: Term) => (mentions.has(entry) ? 'Na definição' : 'No termo');
     return {
       terms: byTitle.concat(byText),
-      groupOf: (entry: Term) => (mentions.has(entry) ? 'Na definição' : initialOf(entry.term)),
+      groupOf: search.trim() ? placeOfMatch : ({ term }: Term) => initialOf(term),
     };
   }, [load.data, search]);
   return { load, ...found };

@@ -20,5 +20,15 @@ export function BrowserHtmlView({ label, page, onMessage, ref }: HtmlViewProps) 
     return () => removeEventListener('message', receive);
   }, [onMessage]);
 
-  return <iframe ref={frame} title={label} sandbox="allow-scripts" srcDoc={html} style={FILL} />;
+  // Chromium can leave a frame blank when its document changes while it loads, so each gets its own.
+  return (
+    <iframe
+      key={html}
+      ref={frame}
+      title={label}
+      sandbox="allow-scripts"
+      srcDoc={html}
+      style={FILL}
+    />
+  );
 }

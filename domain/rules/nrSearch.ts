@@ -6,7 +6,7 @@ export function searchNrs<Entry extends Pick<NrEntry, 'number' | 'title'>>(
   entries: readonly Entry[],
   search: string,
 ): Entry[] {
-  const words = foldText(search).match(/\d+|[a-z]+/g) ?? [];
+  const words = foldText(search).match(/[1-9]\d*|[a-z]+/g) ?? [];
   return entries.filter(({ number, title }) => {
     const name = foldText(`NR ${title}`);
     return words.every((word) => (/\d/.test(word) ? Number(word) === number : name.includes(word)));
@@ -31,6 +31,6 @@ function signPattern(sign: string) {
  * whatever its accents and however it writes an NR's name. It is empty for a blank search.
  */
 export const nrTextPattern = (search: string) =>
-  foldText(search).replace(/\bnr ?[-–]? ?0*(\d+)|./g, (sign, number?: string) =>
+  foldText(search).replace(/\bnr ?[-–]? ?0*([1-9]\d*)|./g, (sign, number?: string) =>
     number ? `\\bnr[${DASHES}\\s]*(?:n\\.?[º°]\\s*)?0*${number}(?!\\d)` : signPattern(sign),
   );

@@ -1,10 +1,22 @@
 import type { Colors } from './colors';
 import { CONTENT_WIDTH, RADIUS, SPACE } from './tokens';
 
-/**
- * The CSS of a page whose body is an NR's markup. Type is sized in em, so it follows the root's size.
- * A table of three columns or more takes the width that its cells need, and scrolls sideways.
- */
+const COLUMN_EM = 7.75;
+
+// Past three columns a table scrolls sideways, where fitting it would leave one word to a line.
+const TABLE_WIDTHS = [3, 4, 5, 6, 7]
+  .map(
+    (columns) =>
+      `tbody:only-child:has(> tr > :nth-child(${columns})) { max-width: ${columns * COLUMN_EM}em; }`,
+  )
+  .join('\n');
+
+/** A shade on the right edge, which a patch that scrolls with the cells covers at their end. */
+const moreToTheRight = ({ page, divider }: Colors) =>
+  `linear-gradient(${page}, ${page}) right / ${SPACE.xl}px no-repeat local,
+  linear-gradient(to left, ${divider}, transparent) right / ${SPACE.xl}px no-repeat`;
+
+/** The CSS of a page whose body is an NR's markup. Type is in em, so it follows the root's size. */
 export const nrStylesheet = (colors: Colors) => `
 html { background: ${colors.page}; color: ${colors.text}; scrollbar-color: ${colors.outline} transparent; -webkit-text-size-adjust: none; text-size-adjust: none; }
 body { max-width: ${CONTENT_WIDTH}px; margin: 0 auto; padding: ${SPACE.lg}px; font: 1em/1.5 system-ui, sans-serif; overflow-wrap: break-word; }
@@ -24,12 +36,10 @@ blockquote, .alinea { margin-left: ${SPACE.lg}px; }
 del { color: ${colors.muted}; text-decoration-color: ${colors.error}; }
 sup, sub { line-height: 0; }
 pre, table { display: block; overflow-x: auto; }
-table { border-collapse: collapse; line-height: 1.35; }
-tbody:only-child { display: table; min-width: 100%; }
-tbody:only-child:has(> tr > :nth-child(3)) { width: max-content; }
+table { padding-right: 1px; border-collapse: collapse; line-height: 1.35; background: ${moreToTheRight(colors)}; }
+tbody:only-child { display: table; width: max-content; min-width: 100%; max-width: 100%; }
+${TABLE_WIDTHS}
 caption { padding-bottom: ${SPACE.xs}px; font-weight: bold; text-align: left; }
 th, td { padding: 6px ${SPACE.sm}px; border: 1px solid ${colors.outline}; text-align: left; vertical-align: top; }
-tbody:has(> tr > :nth-child(3)) td { max-width: 15em; }
-tbody:has(> tr > :nth-child(3)) th { max-width: 11em; }
 th { background: ${colors.pressed}; }
 `;

@@ -25,10 +25,7 @@ export function NrAlertsScreen({ navigation }: ScreenProps<'NrAlerts'>) {
       load={load}
       header={
         <>
-          <PageTitle
-            title="Alertas de NR"
-            subtitle="O que mudou nas normas desde que você instalou o Prumo."
-          />
+          <PageTitle title="Alertas de NR" subtitle="O que mudou nas normas desde a instalação." />
           <OfflineNotice />
         </>
       }

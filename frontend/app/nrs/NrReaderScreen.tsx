@@ -22,16 +22,16 @@ const PROBLEMS = {
 
 export function NrReaderScreen({ route }: ScreenProps<'NrReader'>) {
   const { nrId, reference } = route.params;
-  const { nr, entry, problem, retrying, retry } = useNrText(nrId);
-  if (nr) return <NrText nr={nr} entry={entry} problem={problem} reference={reference} />;
+  const { nr, entry, download, retrying, retry } = useNrText(nrId);
+  if (nr) return <NrText nr={nr} entry={entry} download={download} reference={reference} />;
   if (nr === undefined) return null;
   return (
     <Page>
       <PageTitle title={entry?.title ?? nrId} />
       <OfflineNotice />
-      {problem ? (
+      {download && download !== 'running' ? (
         <EmptyState
-          {...PROBLEMS[problem]}
+          {...PROBLEMS[download]}
           action={{ label: 'Tentar de novo', icon: 'refresh', busy: retrying, onPress: retry }}
         />
       ) : (

@@ -34,10 +34,7 @@ export function NrsScreen() {
       load={load}
       header={
         <>
-          <PageTitle
-            title="NRs"
-            subtitle="Consulte as Normas Regulamentadoras e veja o que mudou."
-          />
+          <PageTitle title="NRs" subtitle="As Normas Regulamentadoras, sempre à mão." />
           <OfflineNotice />
           {published && <SearchBar label="Número ou título" value={search} onChange={setSearch} />}
           {published && !search && <DownloadAllNrs />}

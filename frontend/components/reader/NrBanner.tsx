@@ -36,5 +36,5 @@ export function NrBanner({ icon, tone, message, action }: NrBannerProps) {
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: SPACE.lg, borderBottomWidth: 1 },
   message: { flex: 1, paddingVertical: SPACE.sm },
-  action: { maxWidth: '36%' },
+  action: { maxWidth: '40%' },
 });

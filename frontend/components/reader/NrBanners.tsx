@@ -1,13 +1,14 @@
 import type { Nr, NrEntry } from '@prumo/domain/models/nr';
 import { brasiliaDayOf, formatDay } from '@prumo/domain/rules/dates';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { DownloadState } from '../../hooks/nrs/useNrText';
 import { useOfflineMessage } from '../../hooks/nrs/useOfflineMessage';
 import { useNow } from '../../hooks/useNow';
 import { useOutsideApps } from '../../hooks/useOutsideApps';
-import type { DownloadProblem } from '../../store/nrs/nrDownloads';
 import { NrBanner } from './NrBanner';
 
 const OUTDATED = {
+  running: 'Baixando o texto mais recente…',
   connection: 'Este texto está desatualizado. O novo será baixado quando a conexão permitir.',
   storage: 'Este texto está desatualizado. Libere espaço no aparelho para baixar o novo.',
 };
@@ -27,19 +28,20 @@ export interface NrBannersProps {
   nr: Nr;
   /** What the last sync said of the NR, which can be newer. */
   entry?: NrEntry;
-  problem?: DownloadProblem;
+  /** Given while a newer text has yet to arrive. */
+  download?: DownloadState;
   missingReference?: string;
 }
 
 /** All that a reader must know before relying on the text. */
-export function NrBanners({ nr, entry = nr, problem, missingReference }: NrBannersProps) {
+export function NrBanners({ nr, entry = nr, download, missingReference }: NrBannersProps) {
   const { openLink } = useOutsideApps();
   const offline = useOfflineMessage();
   const today = brasiliaDayOf(useNow());
   return (
     <ScrollView tabIndex={0} style={styles.banners}>
       {offline && <NrBanner icon="cloud-off-outline" tone="muted" message={offline} />}
-      {problem && <NrBanner icon="alert-outline" tone="warning" message={OUTDATED[problem]} />}
+      {download && <NrBanner icon="alert-outline" tone="warning" message={OUTDATED[download]} />}
       {entry.revoked && (
         <NrBanner icon="cancel" tone="error" message="Norma revogada: não está mais em vigor." />
       )}

@@ -6,6 +6,8 @@ import { track } from '../../store/statistics';
 import { useAppDispatch, useAppSelector } from '../useAppStore';
 import { useNrListLoad } from './useNrListLoad';
 
+export type DownloadState = 'running' | DownloadProblem;
+
 /** The file's text, read again after a download: undefined until it is read, null if there is none. */
 function useStoredText(nrId: string) {
   const dispatch = useAppDispatch();
@@ -29,14 +31,17 @@ export function useNrText(nrId: string) {
   const entry = useAppSelector(({ nrs }) => entryOf(nrs, nrId));
   const current = useAppSelector(({ nrs }) => hasCurrentText(nrs, nrId));
   const syncedAt = useAppSelector(({ nrs }) => nrs.syncedAt);
-  const [problem, setProblem] = useState<DownloadProblem>();
+  const [download, setDownload] = useState<DownloadState>();
 
-  const download = useCallback(() => dispatch(downloadNr(nrId)).then(setProblem), [dispatch, nrId]);
+  const update = useCallback(async () => {
+    setDownload((last) => last ?? 'running');
+    setDownload(await dispatch(downloadNr(nrId)));
+  }, [dispatch, nrId]);
 
   // Each sync that gets through is a new chance for a download that failed.
   useEffect(() => {
-    if (!current) void download();
-  }, [current, download, syncedAt]);
+    if (!current) void update();
+  }, [current, syncedAt, update]);
 
   useEffect(() => {
     if (nr && nr.bodyHash === entry?.bodyHash) dispatch(currentTextOpened(nr.id));
@@ -47,11 +52,11 @@ export function useNrText(nrId: string) {
   return {
     nr,
     entry,
-    problem: current ? undefined : problem,
+    download: current ? undefined : download,
     retrying: refreshing,
     retry() {
       refresh();
-      void download();
+      void update();
     },
   };
 }

@@ -32,6 +32,7 @@ export type NrHeading = z.infer<typeof headingSchema>;
 export const readerCss = (colors: Colors, fontScale: number) => `${nrStylesheet(colors)}
 html { font-size: ${Math.round(100 * fontScale)}%; scroll-padding-top: ${SPACE.sm}px; }
 .cited { margin: 0 -${SPACE.sm}px ${SPACE.md}px; padding: ${SPACE.sm}px ${SPACE.sm}px 1px; border-radius: ${RADIUS.chip}px; background: ${colors.primaryContainer}; }
+summary { padding: ${SPACE.md}px 0; color: ${colors.primary}; }
 mark { background: ${colors.warningContainer}; color: inherit; box-shadow: 0 2px ${colors.warning}; }
 mark[aria-current] { background: ${colors.warning}; color: ${colors.onFill}; }
 del mark[aria-current] { text-decoration: line-through; }

@@ -1,5 +1,16 @@
 // The reader page's own JavaScript. It is text because Hermes keeps no function's source.
 
+// The list of portarias would fill the first screens of an old NR.
+const HISTORY = `
+const acts = document.querySelectorAll('body > .history');
+const fold = document.createElement('details');
+const handle = fold.appendChild(document.createElement('summary'));
+handle.append('Publicação e alterações');
+handle.onclick = () => fold.toggleAttribute('open');
+acts[0]?.before(fold);
+fold.append(...acts);
+`;
+
 const PLACE = `
 const blocks = [...document.body.children];
 
@@ -14,7 +25,8 @@ function firstWhere(list, passes) {
   return low;
 }
 
-const topPosition = () => firstWhere(blocks, (block) => block.getBoundingClientRect().bottom > 1);
+const SLIVER = 16;
+const topPosition = () => firstWhere(blocks, (block) => block.getBoundingClientRect().bottom > SLIVER);
 
 function restyle({ css }) {
   const sheet = document.head.querySelector('style');
@@ -27,13 +39,13 @@ function restyle({ css }) {
   scrollBy(0, after.top - (before.top * after.height) / before.height);
 }
 
-let settling;
+let place = '';
 addEventListener('scroll', () => {
-  clearTimeout(settling);
-  settling = setTimeout(() => {
-    const named = blocks.slice(0, topPosition() + 1).filter(({ id }) => id).pop();
-    report({ type: 'place', anchor: named ? named.id : '' });
-  }, 200);
+  let position = topPosition();
+  while (position > 0 && !blocks[position]?.id) position--;
+  if (blocks[position].id === place) return;
+  place = blocks[position].id;
+  report({ type: 'place', anchor: place });
 });
 `;
 
@@ -92,7 +104,9 @@ function showMatches() {
     standIns.set(piece.node, markedCopy(piece, hits));
     piece.node.replaceWith(standIns.get(piece.node));
   });
-  document.querySelector('mark[aria-current]')?.scrollIntoView({ block: 'center', inline: 'center' });
+  const mark = document.querySelector('mark[aria-current]');
+  if (fold.contains(mark)) fold.open = true;
+  mark?.scrollIntoView({ block: 'center', inline: 'center' });
   report({ type: 'found', count: matches.length, position: current + 1 });
 }
 
@@ -141,7 +155,7 @@ addEventListener('click', ({ target }) => {
 
 export const READER_SCRIPT = `
 const report = (event) => send(JSON.stringify(event));
-${PLACE}${SEARCH}${JUMPS}
+${HISTORY}${PLACE}${SEARCH}${JUMPS}
 const commands = { restyle, find, step, goToAnchor, goToHeading };
 onReceive((text) => {
   const command = JSON.parse(text);

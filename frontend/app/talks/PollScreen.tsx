@@ -7,8 +7,10 @@ import type { LoadState } from '@prumo/ui/feedback/LoadFallback';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { Button } from '@prumo/ui/fields/Button';
 import { BottomBar } from '@prumo/ui/layouts/BottomBar';
+import { GroupHeader } from '@prumo/ui/layouts/GroupHeader';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
+import { Stack } from '@prumo/ui/layouts/Stack';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { LastWinnerCard } from '../../components/cards/LastWinnerCard';
@@ -50,7 +52,11 @@ function PollPage({ poll, phase, load, now, lastWeek, showNext }: PollPageProps)
       <Page ref={page} load={load}>
         <PageTitle
           title={TITLE}
-          subtitle={`De ${weekLabel(poll.weekStart)}, valendo para a palestra de ${monthName(talkMonthOf(poll.weekStart))}.`}
+          subtitle={
+            isOpen
+              ? `Vale para a palestra de ${monthName(talkMonthOf(poll.weekStart))}.`
+              : `Votação de ${weekLabel(poll.weekStart)}.`
+          }
         />
         <VoteNotice ballot={ballot} counted={counted} isOpen={isOpen} />
         <PollStatus poll={poll} phase={phase} now={now} load={load} />
@@ -62,8 +68,11 @@ function PollPage({ poll, phase, load, now, lastWeek, showNext }: PollPageProps)
         {phase === 'closed' && !showNext && (
           <Notice tone="muted" message="As novas enquetes abrem às segundas-feiras." />
         )}
-        {isOpen && lastWeek && <LastWinnerCard poll={lastWeek} />}
-        <RaceLinkCard month={raceMonthOf(poll.weekStart)} />
+        <Stack>
+          <GroupHeader title="Rumo à palestra" />
+          {isOpen && lastWeek && <LastWinnerCard poll={lastWeek} />}
+          <RaceLinkCard month={raceMonthOf(poll.weekStart)} />
+        </Stack>
       </Page>
       {canVote && <BallotBar ballot={ballot} />}
       {showNext && (

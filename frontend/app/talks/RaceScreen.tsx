@@ -24,7 +24,7 @@ export function RaceScreen({ route, navigation }: ScreenProps<'Race'>) {
       <Page key={month} load={load}>
         <PageTitle
           title={`Corrida de ${monthName(month)}`}
-          subtitle={`O tema que vence mais semanas vira a palestra de ${monthName(addMonths(month, 1))}.`}
+          subtitle={`O tema que vence mais enquetes semanais vira a palestra de ${monthName(addMonths(month, 1))}.`}
         />
         {polls && (
           <>
@@ -37,7 +37,7 @@ export function RaceScreen({ route, navigation }: ScreenProps<'Race'>) {
               </Stack>
             )}
             <Stack>
-              <GroupHeader title="Domingo a domingo" />
+              <GroupHeader title="Vencedor de cada semana" />
               {weeksOfRace(month).map((week) => (
                 <RaceWeekCard
                   key={week}

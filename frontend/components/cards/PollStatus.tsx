@@ -22,7 +22,6 @@ export function PollStatus({ poll, phase, now, load }: PollStatusProps) {
   if (phase === 'expired') {
     return (
       <Notice
-        tone="warning"
         icon="lock-outline"
         message="Enquete encerrada. O resultado final ainda não chegou a este aparelho."
         action={{

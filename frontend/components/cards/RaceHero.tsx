@@ -50,7 +50,7 @@ export function RaceHero({ month, standings, talk, now, stale }: RaceHeroProps) 
       <HeroCard label="Corrida encerrada" title={unknown ? 'Placar parcial' : 'Mês sem vencedor'}>
         <AppText color="onBrand">
           {unknown
-            ? 'Conecte-se para ver o tema escolhido.'
+            ? 'O resultado final ainda não chegou a este aparelho.'
             : `O tema de ${talkMonth} é escolha da equipe.`}
         </AppText>
       </HeroCard>

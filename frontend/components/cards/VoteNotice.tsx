@@ -26,6 +26,7 @@ export function VoteNotice({
     );
   }
   if (isOpen || !chosen) return null;
-  const fate = outcome?.kind === 'unconfirmed' ? 'não pôde ser confirmado' : 'não foi contado';
+  // Only the server knows that a vote did not count: an earlier try may have reached it.
+  const fate = outcome?.kind === 'late' ? 'não foi contado' : 'não foi confirmado';
   return <Notice tone="warning" message={`O prazo acabou, e seu voto ${fate}.`} />;
 }

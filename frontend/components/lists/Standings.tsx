@@ -5,40 +5,64 @@ import { countOf } from '@prumo/domain/rules/text';
 import { Card } from '@prumo/ui/cards/Card';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { Icon } from '@prumo/ui/theme/Icon';
+import { RADIUS, SPACE } from '@prumo/ui/theme/tokens';
+import { useColors } from '@prumo/ui/theme/useColors';
+import { StyleSheet, View } from 'react-native';
+
+interface WinTrackProps {
+  month: string;
+  wins: number;
+}
+
+/** One step for each of the month's four or five weeks, filled as far as the wins go. */
+function WinTrack({ month, wins }: WinTrackProps) {
+  const { primary, divider } = useColors();
+  return (
+    <Row gap="xs">
+      {weeksOfRace(month).map((week, index) => (
+        <View
+          key={week}
+          style={[styles.step, { backgroundColor: index < wins ? primary : divider }]}
+        />
+      ))}
+    </Row>
+  );
+}
 
 interface StandingsProps {
   month: string;
   standings: Standing[];
 }
 
-/** Each theme with a trophy for every week that it won, out of the month's four or five. */
 export function Standings({ month, standings }: StandingsProps) {
-  const weeks = weeksOfRace(month);
   return (
     <Card>
-      <Stack role="list" aria-label="Placar">
-        {standings.map(({ themeId, theme, wins, votes }) => (
-          <Stack key={themeId} gap="none" role="listitem">
-            <AppText variant={wins > 0 ? 'title' : 'reading'}>{theme}</AppText>
-            <Row wrap gap="sm">
-              <Row gap="none">
-                {weeks.map((week, index) => (
-                  <Icon
-                    key={week}
-                    size={20}
-                    name={index < wins ? 'trophy' : 'trophy-outline'}
-                    color={index < wins ? 'primary' : 'divider'}
-                  />
-                ))}
-              </Row>
+      <Stack gap="lg" role="list" aria-label="Placar">
+        {standings.map(({ themeId, theme, wins, votes }, index) => (
+          <Row key={themeId} role="listitem">
+            <AppText
+              variant="heading"
+              color={index === 0 ? 'primary' : 'muted'}
+              centered
+              style={styles.place}
+            >
+              {wins > 0 ? `${index + 1}º` : '–'}
+            </AppText>
+            <Stack gap="xs" grow>
+              <AppText variant={wins > 0 ? 'title' : 'reading'}>{theme}</AppText>
+              {wins > 0 && <WinTrack month={month} wins={wins} />}
               <AppText color="muted">
                 {`${wins > 0 ? countOf(wins, 'vitória', 'vitórias') : 'Sem vitória'} · ${votesLabel(votes)}`}
               </AppText>
-            </Row>
-          </Stack>
+            </Stack>
+          </Row>
         ))}
       </Stack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  step: { flex: 1, height: SPACE.sm, borderRadius: RADIUS.field },
+  place: { minWidth: 32 },
+});

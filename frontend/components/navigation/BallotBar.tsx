@@ -4,7 +4,7 @@ import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { AppText } from '@prumo/ui/theme/AppText';
 import type { Ballot } from '../../hooks/talks/useBallot';
 
-const NO_ANSWER = 'Verifique a conexão e tente de novo: ele nunca conta duas vezes.';
+const NO_ANSWER = 'Confira a conexão e repita: ele só conta uma vez.';
 
 interface BallotBarProps {
   ballot: Ballot;
@@ -17,7 +17,7 @@ export function BallotBar({ ballot: { chosen, sending, outcome, confirm } }: Bal
         <Notice tone="error" message={`Voto não confirmado. ${outcome.reason ?? NO_ANSWER}`} />
       ) : (
         <AppText color="muted" centered>
-          {chosen ? 'Depois de confirmar, não dá para trocar.' : 'Escolha um tema para votar.'}
+          {chosen ? 'O voto não pode ser trocado.' : 'Escolha um tema para votar.'}
         </AppText>
       )}
       <Button

@@ -1,8 +1,16 @@
 import type { Poll } from '@prumo/domain/models/poll';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import type { VoteOutcome } from '../../services/talks/sendVote';
 import { castVote } from '../../store/talks/castVote';
 import { useAppDispatch } from '../useAppStore';
+
+const SPOKEN: Record<VoteOutcome['kind'], string> = {
+  counted: 'Voto confirmado',
+  repeated: 'Já votado',
+  late: 'Enquete encerrada',
+  unconfirmed: 'Voto não confirmado',
+};
 
 export type Ballot = ReturnType<typeof useBallot>;
 
@@ -18,7 +26,9 @@ export function useBallot(poll: Poll) {
     if (!chosen) return;
     setSending(true);
     setOutcome(undefined);
-    setOutcome(await dispatch(castVote(poll.id, chosen.id)));
+    const result = await dispatch(castVote(poll.id, chosen.id));
+    AccessibilityInfo.announceForAccessibility(SPOKEN[result.kind]);
+    setOutcome(result);
     setSending(false);
   }
 

@@ -15,7 +15,8 @@ export function useAuditScroll(auditId: string, openAt?: number) {
 
   function toItem(index: number, placement = {}) {
     Keyboard.dismiss();
-    void list.current?.scrollToIndex({ index, ...placement });
+    // An animated scroll measures the cards that it passes, and so misses its target.
+    void list.current?.scrollToIndex({ index, animated: false, ...placement });
   }
 
   return {

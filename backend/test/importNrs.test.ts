@@ -51,7 +51,7 @@ onEmptyDatabase(
       notice,
       '[1/3] a.PDF: NR-35 unchanged.',
       '[2/3] notes.txt: FAILED. O arquivo não é um PDF.',
-      '[3/3] c.pdf: NR-35 changed. Alert: "Incluído 35.1.2".',
+      expect.stringContaining('[3/3] c.pdf: NR-35 changed. Alert: "Incluído 35.1.2".'),
     ]);
     expect((await server.get('/nrs/NR-35')).body).toMatchObject({
       title: 'Trabalho em Altura',

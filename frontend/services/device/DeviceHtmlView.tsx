@@ -11,6 +11,9 @@ const EVERY_ORIGIN = ['*'];
 // The library turns "normal" into this number only on iOS, and Android's view takes no string.
 const NORMAL_DECELERATION = 0.998;
 
+// Item numbers and infraction codes look like phone numbers to iOS.
+const NO_DETECTORS = ['none' as const];
+
 export function DeviceHtmlView({ label, page, onMessage, ref }: HtmlViewProps) {
   const webView = useRef<WebView>(null);
   const source = useMemo(() => ({ html: htmlDocument(page, SEND) }), [page]);
@@ -32,8 +35,7 @@ export function DeviceHtmlView({ label, page, onMessage, ref }: HtmlViewProps) {
       onRenderProcessGone={restart}
       // The page's CSS carries the system's text size, which Android would apply a second time.
       textZoom={100}
-      // Item numbers and infraction codes look like phone numbers to iOS.
-      dataDetectorTypes={['none']}
+      dataDetectorTypes={NO_DETECTORS}
       allowsLinkPreview={false}
       decelerationRate={NORMAL_DECELERATION}
       style={styles.view}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { uuid } from '../models/fields';
+import { isoDate, uuid } from '../models/fields';
 
 /** Every statistic the app may send, with the words that describe it to users and editors. */
 export const EVENT_LABELS = {
@@ -17,3 +17,11 @@ export type EventName = keyof typeof EVENT_LABELS;
 export const eventNameSchema = z.enum(Object.keys(EVENT_LABELS) as EventName[]);
 
 export const eventSchema = z.object({ installationId: uuid, name: eventNameSchema });
+
+/** One Brasília day. An event that did not happen on it is left out. */
+export const dailyUsageSchema = z.object({
+  date: isoDate,
+  counts: z.partialRecord(eventNameSchema, z.int()),
+});
+
+export type DailyUsage = z.infer<typeof dailyUsageSchema>;

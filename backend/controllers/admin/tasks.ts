@@ -1,5 +1,6 @@
 import { editorTaskSchema } from '@prumo/domain/dtos/editorTask';
 import { z } from 'zod';
+import { findCaTasks } from '../../services/ca/records';
 import { findChecklistTasks } from '../../services/checklists';
 import { findNrTasks } from '../../services/nrs/tasks';
 import { findDailyTalkTasks } from '../../services/resources/dailyTalks';
@@ -12,6 +13,7 @@ const TASK_FINDERS = [
   findNrTasks,
   findChecklistTasks,
   findDailyTalkTasks,
+  findCaTasks,
 ];
 
 export const tasksController: Controller = async (app, { context }) => {

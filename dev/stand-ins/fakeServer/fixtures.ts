@@ -1,3 +1,4 @@
+import type { CaRecord } from '@prumo/domain/models/ca';
 import type { Checklist } from '@prumo/domain/models/checklist';
 import type { DailyTalk, Holiday, Indicator, News, Vacancy } from '@prumo/domain/models/fieldwork';
 import type { Nr } from '@prumo/domain/models/nr';
@@ -142,6 +143,19 @@ const indicator: Indicator = {
   position: 1,
 };
 const holiday: Holiday = { date: `${now.getFullYear()}-12-25`, name: 'Natal' };
+const ca: CaRecord = {
+  number: '900001',
+  equipment: 'Equipamento de exemplo',
+  manufacturer: 'Fabricante de exemplo',
+  validUntil: today,
+  status: 'valid',
+  approvedFor: text,
+  restriction: '',
+  reference: '',
+  description: '',
+  remarks: '',
+  dataDate: today,
+};
 
 export const LISTS: Record<string, unknown[]> = {
   '/checklists': [checklist],
@@ -165,4 +179,5 @@ export const RECORDS: Record<string, unknown> = {
   '/polls/current': POLL,
   [`/polls/${POLL.id}`]: POLL,
   [`/nrs/${nr.id}`]: nr,
+  [`/ca/${ca.number}`]: ca,
 };

@@ -1,4 +1,5 @@
 import { RootStack } from '../RootStack';
+import { CaLookupScreen } from './CaLookupScreen';
 import { DailyTalkScreen } from './DailyTalkScreen';
 import { DeliveriesScreen } from './DeliveriesScreen';
 import { EsocialCalculatorScreen } from './EsocialCalculatorScreen';
@@ -11,6 +12,7 @@ import { VacanciesScreen } from './VacanciesScreen';
 export const moreScreens = (
   <>
     <RootStack.Group screenOptions={{ title: 'Em campo' }}>
+      <RootStack.Screen name="CaLookup" component={CaLookupScreen} />
       <RootStack.Screen name="DailyTalk" component={DailyTalkScreen} />
       <RootStack.Screen name="Deliveries" component={DeliveriesScreen} />
       <RootStack.Screen name="EsocialCalculator" component={EsocialCalculatorScreen} />

@@ -1,4 +1,25 @@
 CREATE SEQUENCE "public"."nr_versions" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
+CREATE TABLE "ca_base" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"data_date" date NOT NULL,
+	"imported_at" timestamp with time zone NOT NULL,
+	"size" integer NOT NULL,
+	"provisional" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ca_records" (
+	"number" integer PRIMARY KEY NOT NULL,
+	"status" text NOT NULL,
+	"valid_until" date,
+	"equipment" text NOT NULL,
+	"manufacturer" text NOT NULL,
+	"approved_for" text NOT NULL,
+	"restriction" text NOT NULL,
+	"reference" text NOT NULL,
+	"description" text NOT NULL,
+	"remarks" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "checklists" (
 	"id" uuid NOT NULL,
 	"version" integer NOT NULL,
@@ -126,6 +147,13 @@ CREATE TABLE "nrs" (
 	"changed_at" timestamp with time zone,
 	"replaced_sources" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "nrs_version_unique" UNIQUE("version")
+);
+--> statement-breakpoint
+CREATE TABLE "event_counts" (
+	"date" date NOT NULL,
+	"name" text NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "event_counts_date_name_pk" PRIMARY KEY("date","name")
 );
 --> statement-breakpoint
 CREATE TABLE "books" (

@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { sampleChecklist } from '../../domain/test/support/audits';
 import { cameraPhoto } from '../../test/support/photos';
+import { devicePhotos } from '../services/device/devicePhotos';
 import { savedAudit } from './support/audits';
 import { disk } from './support/disk';
 import { killApp, launch, NO_NETWORK } from './support/launch';
@@ -26,6 +27,15 @@ async function openDraft(letters) {
   renderApp();
   await press(/Auditorias/, 'tab');
   await press(/Galpão 1/);
+}
+
+// Preparing a photo takes real time, which the fake clock of `findBy` would not wait for.
+const preparing = jest.spyOn(devicePhotos, 'toReportJpeg');
+
+async function findNewPhoto() {
+  await waitFor(() => expect(preparing).toHaveBeenCalled());
+  await act(() => preparing.mock.results[0].value);
+  return screen.findByLabelText('Foto do item');
 }
 
 const savedAudits = async () => Object.values((await launch()).getState().audits);
@@ -54,7 +64,7 @@ test("an audit runs from a checklist to the share sheet on the phone's own servi
   await press('Não conforme', 'radio');
   await type('Observação', 'Sem trava');
   await press('Câmera');
-  await screen.findByLabelText('Foto do item');
+  await findNewPhoto();
   await press('Concluir');
   await screen.findByText('1 não conformidade');
   await pass(100);
@@ -160,7 +170,7 @@ test('ended behind the camera, the app keeps the note being typed and, on Androi
 
   renderApp();
   if (Platform.OS === 'android') {
-    expect(await screen.findByLabelText('Foto do item')).toBeOnTheScreen();
+    expect(await findNewPhoto()).toBeOnTheScreen();
   } else {
     await press(/Auditorias/, 'tab');
     await press(/Galpão 1/);

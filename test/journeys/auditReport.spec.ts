@@ -1,12 +1,10 @@
 import sharp from 'sharp';
 import {
   answer,
-  auditFiles,
   auditItem,
   exportPdf,
   fillRemark,
   finish,
-  onStoredFiles,
   openAudit,
   pickPhotos,
   relaunchOnceSaved,
@@ -19,9 +17,8 @@ import { cameraPhoto, isUpright } from '../support/photos';
 test('check 4: with no signal, an audit is shared as a PDF of its findings and their photos', async ({
   phone,
 }) => {
-  await phone.openTab('Auditorias');
   await expect
-    .poll(() => onStoredFiles(phone, 'getAllKeys'))
+    .poll(() => phone.storedFiles('server-cache'))
     .toContain('server-cache/checklists.json');
   await phone.goOffline();
   await phone.reload();
@@ -122,7 +119,11 @@ test('an edited audit is a new revision, and a deleted one leaves no photo or PD
   const second = await exportPdf(phone);
   expect(second.name).toBe('Inspecao_NR-35_Torre-B_2027-03-01.pdf');
   expect(second.text).toMatch(new RegExp(`${code} Revisão 2.*Torre B.*01/03/2027`));
-  expect((await auditFiles(phone)).join().match(/\.jpg|\.pdf/g)).toEqual(['.jpg', '.jpg', '.pdf']);
+  expect((await phone.storedFiles('audit')).join().match(/\.jpg|\.pdf/g)).toEqual([
+    '.jpg',
+    '.jpg',
+    '.pdf',
+  ]);
 
   await phone.button('Excluir auditoria').click();
   await phone.review('audit-delete');
@@ -130,7 +131,7 @@ test('an edited audit is a new revision, and a deleted one leaves no photo or PD
   await phone.button('Excluir auditoria').click();
   await phone.button('Excluir').click();
   await expect(phone.text('Nenhuma auditoria ainda')).toBeVisible();
-  await expect.poll(() => auditFiles(phone)).toEqual([]);
+  await expect.poll(() => phone.storedFiles('audit')).toEqual([]);
 });
 
 test('what is typed stays text on screen and in the PDF, and never reaches the server', async ({

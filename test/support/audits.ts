@@ -88,13 +88,10 @@ export const onStoredFiles = (phone, ...call) =>
     );
   }, call);
 
-export const auditFiles = async (phone) =>
-  (await onStoredFiles(phone, 'getAllKeys')).filter((path) => path.startsWith('audit'));
-
 /** Relaunches on the list of audits, once one of them is saved with the text. */
 export async function relaunchOnceSaved(phone, text) {
   await expect(async () => {
-    const records = (await auditFiles(phone)).filter((path) => path.startsWith('audits/'));
+    const records = await phone.storedFiles('audits/');
     const saved = await Promise.all(records.map((path) => onStoredFiles(phone, 'get', path)));
     expect(saved.join()).toContain(text);
   }).toPass({ timeout: 20_000 });

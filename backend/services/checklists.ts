@@ -66,15 +66,18 @@ export async function getChecklist({ db }: Context, id: string): Promise<Checkli
   return newest;
 }
 
-export async function editChecklist(context: Context, id: string, edit: ChecklistEdit) {
+async function requireNewest(context: Context, id: string, version: number) {
   const newest = await getChecklist(context, id);
-  if (edit.version !== newest.version) throw new Refusal('edit_conflict');
-  return publishChecklist(context, edit, newest);
+  if (version !== newest.version) throw new Refusal('edit_conflict');
+  return newest;
 }
 
+export const editChecklist = async (context: Context, id: string, edit: ChecklistEdit) =>
+  publishChecklist(context, edit, await requireNewest(context, id, edit.version));
+
 /** Audits keep a copy of their items, so none depends on these rows. */
-export async function deleteChecklist(context: Context, id: string) {
-  await getChecklist(context, id);
+export async function deleteChecklist(context: Context, id: string, version: number) {
+  await requireNewest(context, id, version);
   await context.db.delete(checklists).where(eq(checklists.id, id));
 }
 

@@ -32,7 +32,8 @@ test('each edit of a checklist is its next version, based on the newest', async 
     { id: created.id, version: 2, items: [{ order: 1, text: 'B?' }] },
   ]);
 
-  expect((await editor.delete(path)).status).toBe(204);
+  expect((await editor.delete(`${path}?revision=1`)).status).toBe(409);
+  expect((await editor.delete(`${path}?revision=2`)).status).toBe(204);
   expect(await edit(2)).toBe(404);
   expect((await server.get('/checklists')).body).toEqual([]);
 });

@@ -30,7 +30,8 @@ test('every resource is drafted, published, withdrawn and deleted', async ({ ser
     await editor.put(path, { ...live, published: false });
     expect(await servedRecords(server, name), name).toEqual([]);
 
-    expect((await editor.delete(path)).status, name).toBe(204);
+    expect((await editor.delete(`${path}?revision=2`)).status, name).toBe(409);
+    expect((await editor.delete(`${path}?revision=3`)).status, name).toBe(204);
     expect((await editor.get(path)).status, name).toBe(404);
     expect((await editor.put(path, live)).status, name).toBe(404);
   }

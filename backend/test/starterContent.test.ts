@@ -85,7 +85,7 @@ test('load-content can be repeated, and leaves edits and removals alone', async 
 
   const [renamed, removed, withdrawn] = (await editor.get('/terms')).body.items;
   await editor.put(`/terms/${renamed.id}`, { ...renamed, term: 'Termo revisto' });
-  await editor.delete(`/terms/${removed.id}`);
+  await editor.delete(`/terms/${removed.id}?revision=1`);
   await editor.put(`/terms/${withdrawn.id}`, { ...withdrawn, published: false });
   const edited = await servedRecords(server, 'terms');
   expect(distinct(edited, 'term')).toContain('Termo revisto');

@@ -57,7 +57,7 @@ export function ChecklistForm({ checklist }: ChecklistFormProps) {
         checklist && {
           subject: checklist.title,
           consequence: 'O checklist sai do app. As auditorias feitas com ele continuam.',
-          remove: () => write('DELETE', path),
+          remove: () => write('DELETE', `${path}?revision=${getValues('version')}`),
         }
       }
     >

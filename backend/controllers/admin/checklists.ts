@@ -62,10 +62,17 @@ export const adminChecklistsController: Controller = async (app, { context }) =>
 
   app.delete(
     '/checklists/:id',
-    { schema: { summary: 'Delete a checklist', params } },
+    {
+      schema: {
+        summary: 'Delete a checklist, given its newest version',
+        params,
+        querystring: revisionQuerySchema,
+      },
+    },
     async (request, reply) => {
-      await deleteChecklist(context, request.params.id);
+      await deleteChecklist(context, request.params.id, request.query.revision);
       return reply.code(204).send();
     },
   );
 };
+import { revisionQuerySchema } from '@prumo/domain/dtos/revision';

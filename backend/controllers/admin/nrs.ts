@@ -6,6 +6,7 @@ import {
   nrTextsSchema,
   nrUploadSchema,
 } from '@prumo/domain/dtos/nrEditing';
+import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
 import { nrId, uuid } from '@prumo/domain/models/fields';
 import { nrEntrySchema } from '@prumo/domain/models/nr';
 import { z } from 'zod';
@@ -51,7 +52,7 @@ export const adminNrsController: Controller = async (app, { context }) => {
       schema: {
         summary: 'Discard the text that waits for its effective date',
         params,
-        querystring: z.object({ revision: z.coerce.number().int() }),
+        querystring: revisionQuerySchema,
       },
     },
     async ({ params: { id }, query }, reply) => {

@@ -4,6 +4,7 @@ import {
   pollEditSchema,
   themeSchema,
 } from '@prumo/domain/dtos/pollPlan';
+import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
 import { isoDate, uuid } from '@prumo/domain/models/fields';
 import { z } from 'zod';
 import { createPoll, deletePoll, editPoll, listPolls } from '../../services/talks/pollPlanning';
@@ -62,7 +63,7 @@ export const adminPollsController: Controller = async (app, { context }) => {
       schema: {
         summary: 'Delete a poll that has no votes',
         params,
-        querystring: z.object({ revision: z.coerce.number().int() }),
+        querystring: revisionQuerySchema,
       },
     },
     async (request, reply) => {

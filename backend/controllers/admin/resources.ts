@@ -6,6 +6,7 @@ import {
   RESOURCE_INPUTS,
   RESOURCE_NAMES,
 } from '@prumo/domain/dtos/resources';
+import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
 import { z } from 'zod';
 import { readRecord, searchRecords } from '../../services/resources/readRecords';
 import {
@@ -92,9 +93,11 @@ export const adminResourcesController: Controller = async (app, { context }) => 
 
     app.delete(
       `/${name}/:id`,
-      { schema: { summary: `Delete one of the ${name}`, params } },
-      async ({ params: { id } }, reply) => {
-        await deleteRecord(context, name, id);
+      {
+        schema: { summary: `Delete one of the ${name}`, params, querystring: revisionQuerySchema },
+      },
+      async ({ params: { id }, query }, reply) => {
+        await deleteRecord(context, name, id, query.revision);
         return reply.code(204).send();
       },
     );

@@ -44,6 +44,20 @@ export const addPublishedRecords = <Name extends ResourceName>(
   inputs: ResourceInput<Name>[],
 ) => insertion(context, name, inputs, true).onConflictDoNothing();
 
+function isRevision(name: ResourceName, id: string, revision: number) {
+  const { table } = RESOURCES[name];
+  return and(eq(table.id, id), eq(table.revision, revision));
+}
+
+async function refuseAsGoneOrChanged(
+  context: Context,
+  name: ResourceName,
+  id: string,
+): Promise<never> {
+  await readRecord(context, name, id);
+  throw new Refusal('edit_conflict');
+}
+
 /** Saves over the revision that the editor was looking at, and over no other. */
 export async function updateRecord<Name extends ResourceName>(
   context: Context,
@@ -55,12 +69,10 @@ export async function updateRecord<Name extends ResourceName>(
   const [saved] = await context.db
     .update(table)
     .set({ ...rowOf(name, input), published, revision: revision + 1 })
-    .where(and(eq(table.id, id), eq(table.revision, revision)))
+    .where(isRevision(name, id, revision))
     .returning()
     .catch(explainDuplicate(name));
-  if (saved) return saved;
-  await readRecord(context, name, id);
-  throw new Refusal('edit_conflict');
+  return saved ?? refuseAsGoneOrChanged(context, name, id);
 }
 
 /** Publishes all of them, or none if they are no longer as many as the editor saw. */
@@ -77,7 +89,13 @@ export function publishDrafts({ db }: Context, name: ResourceName, { search, cou
   });
 }
 
-export async function deleteRecord({ db }: Context, name: ResourceName, id: string) {
+export async function deleteRecord(
+  context: Context,
+  name: ResourceName,
+  id: string,
+  revision: number,
+) {
   const { table } = RESOURCES[name];
-  await db.delete(table).where(eq(table.id, id));
+  const { rowCount } = await context.db.delete(table).where(isRevision(name, id, revision));
+  if (rowCount === 0) await refuseAsGoneOrChanged(context, name, id);
 }

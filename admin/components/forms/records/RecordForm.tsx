@@ -41,7 +41,7 @@ export function RecordForm({ resource, saved, schema, values, children }: Record
           opened && {
             subject: opened.title,
             consequence: 'O registro sai do painel e do app, e não pode ser recuperado.',
-            remove: () => write('DELETE', path),
+            remove: () => write('DELETE', `${path}?revision=${opened.revision}`),
           }
         }
       >

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { DatePickerModal, pt, registerTranslation } from 'react-native-paper-dates';
 import { TextField, type TextFieldProps } from './TextField';
 
+const DATE_FORMAT = 'dd/mm/aaaa';
 const LOCALE = 'pt-BR';
 registerTranslation(LOCALE, pt);
 
@@ -39,7 +40,7 @@ export function DateField({ value, onChange, ...field }: TextFieldProps) {
         value={valueOf(typed) === value ? typed : formatDay(value)}
         onChange={type}
         inputMode="numeric"
-        placeholder="dd/mm/aaaa"
+        placeholder={DATE_FORMAT}
         maxLength={10}
         action={{ icon: 'calendar', label: 'Abrir o calendário', onPress: () => setPicking(true) }}
       />
@@ -49,7 +50,9 @@ export function DateField({ value, onChange, ...field }: TextFieldProps) {
           mode="single"
           locale={LOCALE}
           label={field.label}
+          allowEditing={false}
           inputEnabled={false}
+          placeholder={DATE_FORMAT}
           date={isoDate.safeParse(value).success ? new Date(`${value}T12:00:00`) : undefined}
           onConfirm={pick}
           onDismiss={() => setPicking(false)}

@@ -30,6 +30,8 @@ interface ListPageProps<Item> {
   ref?: Ref<FlashListRef<Item>>;
   /** Called once the first rows are drawn and the list can be scrolled. */
   onLoad?: () => void;
+  /** For a list that jumps to a row: holds the rows in view still while those above are measured. */
+  anchored?: boolean;
 }
 
 /** The frame of every list: one virtualised scroller whose loading, failed and empty states differ. */
@@ -62,7 +64,7 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
           keyExtractor={keyOf}
           renderItem={renderRow}
           CellRendererComponent={ListCell}
-          maintainVisibleContentPosition={NO_ANCHOR}
+          maintainVisibleContentPosition={props.anchored ? undefined : NO_ANCHOR}
           ListHeaderComponent={
             <Stack gap="lg" style={styles.header}>
               {header}

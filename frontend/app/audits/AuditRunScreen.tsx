@@ -41,6 +41,7 @@ export function AuditRunScreen({ route, navigation }: ScreenProps<'AuditRun'>) {
       {(items) => (
         <>
           <ListPage
+            anchored
             ref={scroll.list}
             onLoad={scroll.resume}
             header={title}

@@ -80,12 +80,8 @@ export const onStoredFiles = (phone, ...call) =>
     const resultOf = (request) =>
       new Promise((done) => (request.onsuccess = () => done(request.result)));
     const database = await resultOf(indexedDB.open('keyval-store'));
-    return resultOf(
-      database
-        .transaction('keyval', 'readwrite')
-        .objectStore('keyval')
-        [method](...values),
-    );
+    const files = database.transaction('keyval', 'readwrite').objectStore('keyval');
+    return resultOf(files[method](...values));
   }, call);
 
 /** Relaunches on the list of audits, once one of them is saved with the text. */

@@ -160,8 +160,6 @@ class FileSystemDirectory extends FileSystemPath {
 export default {
   FileSystemFile,
   FileSystemDirectory,
-  FileSystemUploadTask: class {},
-  FileSystemDownloadTask: class {},
 
   get documentDirectory() {
     return `file://${disk.documents}/`;

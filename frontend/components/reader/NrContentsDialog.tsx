@@ -29,7 +29,7 @@ export function NrContentsDialog({ nr, headings, onChoose, onClose }: NrContents
     </View>
   );
   return (
-    <Dialog title={`Índice da ${nr.id}`} actions={source} onClose={onClose}>
+    <Dialog title="Índice" actions={source} onClose={onClose}>
       <AppText color="muted">Último ato: {nr.portaria}.</AppText>
       {headings.length === 0 && <AppText>Este texto não é dividido em capítulos.</AppText>}
       <View>

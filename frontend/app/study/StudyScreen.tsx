@@ -6,6 +6,7 @@ import { AppText } from '@prumo/ui/theme/AppText';
 import { Icon } from '@prumo/ui/theme/Icon';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
 import { usePremium } from '../../hooks/study/usePremium';
+import { useStudyPreload } from '../../hooks/study/useStudyPreload';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 
 const ROWS: MenuRow[] = [
@@ -31,6 +32,7 @@ const ROWS: MenuRow[] = [
 ];
 
 export function StudyScreen() {
+  useStudyPreload();
   const navigation = useAppNavigation();
   const { active, lastDay } = usePremium();
   const premium: MenuRow = {

@@ -13,29 +13,26 @@ const cleartext = (permitted) => ({ $: { cleartextTrafficPermitted: permitted } 
 
 // Once this file exists, Android ignores the `usesCleartextTraffic` that lets a debug build
 // reach Metro. So each debug build type gets a file of its own that allows every host.
-const rulesBySourceSet = (domains) => ({
+const rulesBySourceSet = (hosts) => ({
   main: {
     'base-config': cleartext(false),
     'domain-config': {
       ...cleartext(true),
-      domain: domains.map((domain) => ({ $: { includeSubdomains: true }, _: domain })),
+      domain: hosts.map((host) => ({ $: { includeSubdomains: false }, _: host })),
     },
   },
   debug: { 'base-config': cleartext(true) },
   debugOptimized: { 'base-config': cleartext(true) },
 });
 
-/** Lets a release reach the named domains and their subdomains, and nothing else, over plain http. */
-module.exports = function withPlainHttpDomains(config, { domains }) {
+/** Lets a release reach the named hosts, and no others, over plain http. */
+module.exports = function withPlainHttpHosts(config, { hosts }) {
   config = withInfoPlist(config, (mod) => {
     const security = (mod.modResults.NSAppTransportSecurity ??= {});
     security.NSAllowsArbitraryLoads = false;
     security.NSExceptionDomains ??= {};
-    for (const domain of domains) {
-      security.NSExceptionDomains[domain] = {
-        NSIncludesSubdomains: true,
-        NSExceptionAllowsInsecureHTTPLoads: true,
-      };
+    for (const host of hosts) {
+      security.NSExceptionDomains[host] = { NSExceptionAllowsInsecureHTTPLoads: true };
     }
     return mod;
   });
@@ -50,7 +47,7 @@ module.exports = function withPlainHttpDomains(config, { domains }) {
     'android',
     async (mod) => {
       const sources = join(mod.modRequest.platformProjectRoot, 'app/src');
-      for (const [sourceSet, rules] of Object.entries(rulesBySourceSet(domains))) {
+      for (const [sourceSet, rules] of Object.entries(rulesBySourceSet(hosts))) {
         await XML.writeXMLAsync({
           path: join(sources, sourceSet, `res/xml/${RESOURCE}.xml`),
           xml: { 'network-security-config': rules },

@@ -2,18 +2,18 @@ import { RESOURCE_INPUTS } from '@prumo/domain/dtos/resources';
 import books from '../../content/books/books.json';
 import { expo } from '../app.json';
 
-const [, { domains }] = expo.plugins.find(([name]) => name === './plugins/withPlainHttpDomains');
+const [, { hosts }] = expo.plugins.find(([name]) => name === './plugins/withPlainHttpHosts');
 
 function releaseReaches(address) {
   const { protocol, hostname } = new URL(address);
-  return protocol === 'https:' || domains.some((domain) => `.${hostname}`.endsWith(`.${domain}`));
+  return protocol === 'https:' || hosts.includes(hostname);
 }
 
 test('a release reaches every starter book', () => {
   expect(books.filter(({ pdfUrl }) => !releaseReaches(pdfUrl))).toEqual([]);
 });
 
-test.each([...domains, 'www.fundacentro.gov.br', 'example.org'])(
+test.each([...hosts, 'www.fundacentro.gov.br', 'example.org'])(
   'the admin takes a plain-http book at %s only if a release reaches it',
   (host) => {
     const pdfUrl = `http://${host}/livro.pdf`;

@@ -1,5 +1,6 @@
 import type { CaRecord, CaStatus } from '@prumo/domain/models/ca';
 import { formatDay } from '@prumo/domain/rules/dates';
+import type { ReactNode } from 'react';
 import { Notice } from '../feedback/Notice';
 import { Row, Stack } from '../layouts/Stack';
 import { AppText } from '../theme/AppText';
@@ -18,10 +19,12 @@ const NOT_GIVEN = 'Não informado';
 
 interface CaDetailsProps {
   ca: CaRecord;
+  /** Notices that qualify the status. */
+  children?: ReactNode;
 }
 
 /** A CA's status, large enough to read at arm's length, over what the certificate says. */
-export function CaDetails({ ca }: CaDetailsProps) {
+export function CaDetails({ ca, children }: CaDetailsProps) {
   const { label, icon, tone } = CA_STATUS_LOOKS[ca.status];
   const facts = Object.entries({
     'Fabricante ou importador': ca.manufacturer || NOT_GIVEN,
@@ -47,6 +50,7 @@ export function CaDetails({ ca }: CaDetailsProps) {
           </Stack>
         </Row>
       </Card>
+      {children}
       {ca.restriction ? <Notice tone="warning" message={`Restrição: ${ca.restriction}`} /> : null}
       <Card>
         <Stack>

@@ -1,3 +1,4 @@
+import { NR_PDF_MAX_BYTES, NR_PDF_TOO_LARGE, nrUploadSchema } from '@prumo/domain/dtos/nrEditing';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { Button, ButtonRow } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
@@ -6,10 +7,16 @@ import { AppText } from '@prumo/ui/theme/AppText';
 import { FilePicker } from '../../components/forms/FilePicker';
 import { UploadedNrForm } from '../../components/forms/nrs/UploadedNrForm';
 import type { PageProps } from '../../hooks/useAdminNavigation';
-import { useNrUpload } from '../../hooks/useNrUpload';
+import { useUpload } from '../../hooks/useUpload';
+
+const LIMIT = { maxBytes: NR_PDF_MAX_BYTES, whenLarger: NR_PDF_TOO_LARGE };
 
 export function NrImportPage({ navigation }: PageProps<'NrImport'>) {
-  const { file, choose, send, busy, failure, upload } = useNrUpload();
+  const { file, choose, send, busy, failure, upload } = useUpload(
+    '/nr-uploads',
+    nrUploadSchema,
+    LIMIT,
+  );
   if (upload && !upload.unchanged) return <UploadedNrForm upload={upload} />;
   return (
     <Page>

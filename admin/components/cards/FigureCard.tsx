@@ -13,7 +13,7 @@ interface FigureCardProps {
 export function FigureCard({ label, value, tone = 'primary' }: FigureCardProps) {
   return (
     <Card role="group" aria-label={label} style={styles.card}>
-      <AppText variant="overline" color="muted">
+      <AppText variant="label" color="muted">
         {label}
       </AppText>
       <AppText variant="pageTitle" color={tone}>
@@ -23,4 +23,6 @@ export function FigureCard({ label, value, tone = 'primary' }: FigureCardProps) 
   );
 }
 
-const styles = StyleSheet.create({ card: { flexGrow: 1, flexBasis: 140, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexBasis: 140, alignSelf: 'stretch', justifyContent: 'space-between' },
+});

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   full: { flexGrow: 1 },
   row: { paddingVertical: SPACE.sm },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth },
-  name: { width: 76, flexGrow: 3 },
-  figure: { width: 44, flexGrow: 1, textAlign: 'right' },
+  name: { width: 140, flexGrow: 3 },
+  figure: { width: 64, flexGrow: 1, textAlign: 'right' },
 });

@@ -17,6 +17,7 @@ export const COLUMN = {
   approvedFor: 12,
   restriction: 13,
   remarks: 14,
+  laboratory: 15,
 } as const;
 
 const TITLE_WORDS = {
@@ -33,6 +34,7 @@ const TITLE_WORDS = {
 
 const ORIGIN = /^\s*(nacional|importado)\s*$/i;
 const APPROVED_USE = /^[\s"]*prote[cç][aã]o /i;
+const CNPJ_OR_BLANK = /^[\d\s./-]*$/;
 
 /** Cells are read by position, so a header that shows a column elsewhere stops the import. */
 export function checkHeader(titles: string[]) {
@@ -47,8 +49,8 @@ export function checkHeader(titles: string[]) {
 }
 
 /**
- * Joins the cells that a stray separator split. The origin and the approved use have a wording
- * of their own, so their places show whether it fell in the name, the description or the remarks.
+ * Joins the cells that a stray separator split. Three columns have a wording of their own,
+ * so their places show whether it fell in the name, the description or the remarks.
  */
 export function realign(split: string[], separator: string): string[] {
   if (split.length <= COLUMN_COUNT) return split;
@@ -72,6 +74,6 @@ export function realign(split: string[], separator: string): string[] {
 
   join(COLUMN.manufacturer, shiftOf(COLUMN.origin, ORIGIN) ?? 0);
   join(COLUMN.description, shiftOf(COLUMN.approvedFor, APPROVED_USE) ?? surplus());
-  join(COLUMN.remarks, surplus());
+  join(COLUMN.remarks, shiftOf(COLUMN.laboratory, CNPJ_OR_BLANK) ?? 0);
   return cells;
 }

@@ -12,6 +12,8 @@ const STATUSES = new Map<string, CaStatus>([
   ['cancelado', 'cancelled'],
 ]);
 
+// What a spreadsheet adds to a whole number: 27.200, or 27200,0.
+const NUMBER_FORMATTING = /(?<=^\d{1,3})[.,\s](?=\d{3}$)|[.,]00?$/;
 const QUOTED_LENGTH = 40;
 
 type RowReading = { ca: StoredCa; precedence: string } | { cause: string };
@@ -38,8 +40,8 @@ function precedenceOf({ validUntil, status }: StoredCa, process: string) {
 export function readCa(cells: string[]): RowReading {
   const cell = (name: keyof typeof COLUMN) => cells[COLUMN[name]]?.trim() ?? '';
 
-  const { data: number } = caNumber.safeParse(cell('number'));
-  if (!number) return { cause: `${quote(cell('number'))} não é um número de CA.` };
+  const { data: number } = caNumber.safeParse(cell('number').replace(NUMBER_FORMATTING, ''));
+  if (!number) return { cause: `${quote(cell('number'))}, na 1ª coluna, não é um número de CA.` };
   const refuse = (problem: string) => ({ cause: `CA ${number}: ${problem}.` });
   if (cells.length < COLUMN_COUNT) {
     return refuse(`há ${countOf(cells.length, 'coluna', 'colunas')}, e não ${COLUMN_COUNT}`);

@@ -22,9 +22,10 @@ const goesOn = ({ text, inQuotes }: RowText, separator: string) =>
   text.length < MAX_ROW_LENGTH &&
   (separator !== '|' || text.split('|', COLUMN_COUNT).length < COLUMN_COUNT);
 
-function split({ line, text }: RowText, separator = '|') {
+function split({ line, text }: RowText, separator = '|', addedColumns = 0) {
   const { cells, badlyQuoted } = splitCells(text, separator);
-  return { line, cells: realign(cells, separator), badlyQuoted };
+  const known = cells.slice(0, Math.max(COLUMN_COUNT, cells.length - addedColumns));
+  return { line, cells: realign(known, separator), badlyQuoted };
 }
 
 /**
@@ -33,6 +34,7 @@ function split({ line, text }: RowText, separator = '|') {
  */
 export async function* readRows(lines: AsyncIterable<string>) {
   let separator: string | undefined;
+  let addedColumns = 0;
   let row: RowText | undefined;
   let line = 0;
   let endsInLineBreak = false;
@@ -50,15 +52,17 @@ export async function* readRows(lines: AsyncIterable<string>) {
       row.text += `\n${text}`;
       row.inQuotes = !hasOddQuotes(text);
     } else if (header && separator) {
-      checkHeader(text.split(separator));
+      const titles = splitCells(text, separator).cells;
+      checkHeader(titles);
+      addedColumns = titles.length - COLUMN_COUNT;
     } else if (/[^\s|;,"]/.test(text)) {
-      if (row) yield split(row, separator);
+      if (row) yield split(row, separator, addedColumns);
       row = { line, text, inQuotes: hasOddQuotes(text) };
     }
   }
 
   if (!row) return;
-  const last = split(row, separator);
+  const last = split(row, separator, addedColumns);
   const isUnfinished = last.badlyQuoted || last.cells.length < COLUMN_COUNT;
   const stopsShort = !endsInLineBreak || row.inQuotes;
   if (isUnfinished && stopsShort && /^"?\d/.test(row.text)) throw cutOff(row.line);

@@ -2,7 +2,7 @@ import type { CaImportReport } from '@prumo/domain/dtos/caBase';
 import { Refusal } from '@prumo/domain/dtos/errors';
 import { brasiliaDayOf } from '@prumo/domain/rules/dates';
 import { countOf, formatNumber } from '@prumo/domain/rules/text';
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { caBase, caRecords, type StoredCa } from '../../data/tables/ca';
 import { readExport } from '../../importers/ca/readExport';
 import type { Context } from '../context';
@@ -23,7 +23,15 @@ export function withCaBaseLocked<Result>(
 
 async function putCas({ db }: Context, cas: StoredCa[]) {
   await db.delete(caRecords).where(isAmong(cas.map(({ number }) => number)));
-  await db.insert(caRecords).values(cas);
+  // One parameter for the whole batch: building one for each cell takes longer than the insert.
+  const fields = Object.entries(getTableColumns(caRecords)).map(
+    ([key, column]) => `"${key}" ${column.getSQLType()}`,
+  );
+  await db
+    .insert(caRecords)
+    .select(
+      sql`select * from json_to_recordset(${JSON.stringify(cas)}) as (${sql.raw(fields.join())})`,
+    );
 }
 
 function tooFew({ casStored, rowsRefused, refusals: [first] }: Reading, storedBefore: number) {

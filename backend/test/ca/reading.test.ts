@@ -69,6 +69,17 @@ test.each(['manufacturer', 'description', 'remarks'])(
   },
 );
 
+test('an export that went through a spreadsheet reads the same', async () => {
+  const cells = { approvedFor: '', restriction: 'NÃO ENSAIADO.' };
+  const saved = caRow('27.200', { ...cells, validUntil: '2029-12-31 00:00:00' });
+  const text = [[...TITLES, 'NOTA'], [...saved, 'conferir'], []]
+    .map((row) => row.join('\t'))
+    .join('\r\n');
+  expect(await read(Buffer.from(`\uFEFF${text}`, 'utf16le'))).toEqual(
+    await read(FORMS.older([caRow(27200, cells)])),
+  );
+});
+
 test('the latest date wins, then the stricter status, then the later process, in any order', () => {
   const rows = [
     caRow(1, { validUntil: '30/11/2013', status: 'CANCELADO' }),
@@ -106,7 +117,7 @@ test('each refused row is named by its line and cause', async () => {
   );
   expect(report).toMatchObject({ rowsRead: 6, casStored: 2, rowsRefused: 4 });
   expect(report.refusals).toEqual([
-    { line: 5, cause: '“12a4” não é um número de CA.' },
+    { line: 5, cause: '“12a4”, na 1ª coluna, não é um número de CA.' },
     { line: 6, cause: 'CA 3: a validade “31/02/2027” não é uma data em dd/mm/aaaa.' },
     { line: 7, cause: 'CA 4: a situação “EM ANÁLISE” é desconhecida.' },
     { line: 8, cause: 'CA 5: há 9 colunas, e não 19.' },

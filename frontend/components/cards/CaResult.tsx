@@ -44,7 +44,7 @@ export function CaResult({ lookup: { ca, savedAt, problem } }: CaResultProps) {
     );
   }
   return (
-    <Stack>
+    <CaDetails ca={{ ...ca, status: caStatusOn(today, ca) }}>
       {savedAt !== undefined && (
         <Notice
           tone="muted"
@@ -58,7 +58,6 @@ export function CaResult({ lookup: { ca, savedAt, problem } }: CaResultProps) {
           message={`Os dados têm mais de ${CA_DATA_FRESH_DAYS} dias. Confirme na consulta oficial.`}
         />
       )}
-      <CaDetails ca={{ ...ca, status: caStatusOn(today, ca) }} />
-    </Stack>
+    </CaDetails>
   );
 }

@@ -40,8 +40,9 @@ export async function startTestServer({
   content = false,
   environment = {},
   adminFolder = '',
+  dump = '',
 } = {}) {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(dump);
   const settings = parseSettings({
     DATABASE_URL: database.url,
     LOG_LEVEL: 'error',

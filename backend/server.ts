@@ -1,6 +1,5 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
@@ -15,6 +14,7 @@ import { adminSite } from './controllers/admin/adminSite';
 import { handleError, refuseUnknownRoute } from './controllers/errorHandler';
 import { publicApi } from './controllers/publicApi';
 import { createReplyCache, type ReplyCache } from './controllers/replyCache';
+import { setSecurityHeaders } from './controllers/securityHeaders';
 import type { Context } from './services/context';
 import type { Settings } from './settings';
 
@@ -38,10 +38,7 @@ export async function buildServer(parts: ServerParts) {
   app.setValidatorCompiler(validatorCompiler).setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError).setNotFoundHandler(refuseUnknownRoute);
 
-  // TLS is the proxy's job; upgrading requests here would break an admin reached over plain http.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
-  });
+  app.addHook('onRequest', setSecurityHeaders);
   if (otherOrigins.length > 0) {
     await app.register(cors, {
       origin: otherOrigins,

@@ -16,15 +16,9 @@ export const nrsController: Controller = async (app, { context, cache }) => {
   const listWithoutBodies = createNrLists(loadEntries);
   const listWithBodies = createNrLists(async () => z.array(nrSchema).parse(await listNrs(context)));
 
-  // Helmet's other headers protect pages. Here they would be most of a daily sync's bytes.
-  app.addHook('onRequest', async (_request, reply) => {
-    reply.header('x-content-type-options', 'nosniff');
-  });
-
   app.get(
     '/nrs',
     {
-      helmet: false,
       schema: {
         summary: 'The NRs, in number order',
         querystring: listQuerySchema,
@@ -42,7 +36,6 @@ export const nrsController: Controller = async (app, { context, cache }) => {
   app.get(
     '/nrs/:id',
     {
-      helmet: false,
       schema: {
         summary: 'One NR, with its body',
         params: z.object({ id: nrId }),

@@ -43,6 +43,11 @@ export const nrsController: Controller = async (app, { context, cache }) => {
       },
     },
     ({ params: { id } }, reply) =>
-      cache.send(reply, id, async () => nrSchema.parse(await getNr(context, id))),
+      cache.send(
+        reply,
+        id,
+        async () => nrSchema.parse(await getNr(context, id)),
+        () => listNrEntries(context),
+      ),
   );
 };

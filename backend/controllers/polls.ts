@@ -13,9 +13,7 @@ import { createBatcher } from '../services/batcher';
 import { createBallotBox } from '../services/talks/ballotBox';
 import { currentPoll, findPoll, pollsOfRace, raceMonths } from '../services/talks/polls';
 import type { Controller } from './controller';
-import { prepareReply, sendPrepared } from './replyCache';
-
-type Load = () => Promise<unknown>;
+import { type Load, prepareReply, sendPrepared } from './replyCache';
 
 const params = z.object({ id: comparableId });
 const querystring = z.object({ month: isoMonth.optional() });

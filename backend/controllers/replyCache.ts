@@ -39,24 +39,42 @@ export function sendPrepared(
     : reply.send(plain);
 }
 
-type Load = () => Promise<unknown>;
+export type Load = () => Promise<unknown>;
+
+interface Source {
+  /** Fastify does not serialise what it returns, so it applies the reply's schema. */
+  load: Load;
+  /** For a large reply: a quick read whose result changes whenever the reply would. */
+  loadStamp?: Load;
+}
+
+type CachedReply = PreparedReply & { stamp?: string };
+
+async function refresh({ load, loadStamp }: Source, previous?: CachedReply): Promise<CachedReply> {
+  const readStamp = async () => loadStamp && JSON.stringify(await loadStamp());
+  const stamp = await readStamp();
+  if (stamp && stamp === previous?.stamp) return previous;
+  const reply = await prepareReply(await load(), previous);
+  // After a write during the load, it is not known which of the two stamps the reply has.
+  return { ...reply, stamp: stamp === (await readStamp()) ? stamp : undefined };
+}
 
 /** Keeps published replies for a second, so every server shows an edit with no message between them. */
 export function createReplyCache() {
-  const replies = new LRUCache<string, PreparedReply, Load>({
+  const replies = new LRUCache<string, CachedReply, Source>({
     max: 2000,
     maxSize: MAX_BYTES,
     sizeCalculation: ({ plain, gzipped }) => plain.length + gzipped.length,
     ttl: FRESH_FOR_MS,
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, previous, { context: load }) => prepareReply(await load(), previous),
+    fetchMethod: (_key, previous, { context: source }) => refresh(source, previous),
   });
-  const prepare = (key: string, load: Load) => replies.forceFetch(key, { context: load });
+  const prepare = (key: string, load: Load, loadStamp?: Load) =>
+    replies.forceFetch(key, { context: { load, loadStamp } });
   return {
     prepare,
-    /** Sends what `load` returns. Fastify does not serialise it, so `load` applies the reply's schema. */
-    send: async (reply: FastifyReply, key: string, load: Load) =>
-      sendPrepared(reply, await prepare(key, load)),
+    send: async (reply: FastifyReply, key: string, load: Load, loadStamp?: Load) =>
+      sendPrepared(reply, await prepare(key, load, loadStamp)),
     clear: () => replies.clear(),
   };
 }

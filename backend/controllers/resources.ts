@@ -14,9 +14,12 @@ import {
   tipSchema,
 } from '@prumo/domain/models/study';
 import { z } from 'zod';
+import { tableStamp } from '../data/tableStamp';
+import { RESOURCES } from '../services/resources/catalogue';
 import { listCurrentDailyTalks } from '../services/resources/dailyTalks';
 import { listPublished, readNewsPage, readVacancyPage } from '../services/resources/readRecords';
 import type { Controller } from './controller';
+import type { Load } from './replyCache';
 
 const WHOLE_LISTS = [
   ['/terms', 'terms', termSchema],
@@ -34,15 +37,16 @@ const PAGED_LISTS = [
 ] as const;
 
 export const resourcesController: Controller = async (app, { context, cache }) => {
-  function serveList(path: string, summary: string, item: z.ZodType, load: () => Promise<unknown>) {
+  function serveList(path: string, summary: string, item: z.ZodType, load: Load, loadStamp?: Load) {
     const list = z.array(item);
     app.get(path, { schema: { summary, response: { 200: list } } }, (_request, reply) =>
-      cache.send(reply, path, async () => list.parse(await load())),
+      cache.send(reply, path, async () => list.parse(await load()), loadStamp),
     );
   }
 
   for (const [path, name, item] of WHOLE_LISTS) {
-    serveList(path, `The published ${name}`, item, () => listPublished(context, name));
+    const loadStamp = () => tableStamp(context.db, RESOURCES[name].table);
+    serveList(path, `The published ${name}`, item, () => listPublished(context, name), loadStamp);
   }
 
   serveList('/daily-talks', 'The current daily talk and the coming week’s', dailyTalkSchema, () =>

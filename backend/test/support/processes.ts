@@ -1,8 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-function runSource(file, args, environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', file, ...args], {
+/** Starts a program, through tsx if it is TypeScript. */
+export function runProgram(file, args, environment = {}) {
+  const loader = file.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  const child = spawn(process.execPath, [...loader, file, ...args], {
     env: { ...process.env, ...environment },
   });
   let printed = '';
@@ -13,7 +15,7 @@ function runSource(file, args, environment) {
 
 /** Runs `npm run manage`'s program to its end, giving `{code, output}`. */
 export function manage(databaseUrl, args, input = '') {
-  const { child, ended } = runSource('backend/commands/manage.ts', args, {
+  const { child, ended } = runProgram('backend/commands/manage.ts', args, {
     DATABASE_URL: databaseUrl,
   });
   child.stdin.end(input);
@@ -21,9 +23,9 @@ export function manage(databaseUrl, args, input = '') {
 }
 
 /** The release entry as a process of its own, on the system clock. Rejects if it ends first. */
-export async function startServerProcess(databaseUrl, environment = {}) {
+export async function startServerProcess(databaseUrl, environment = {}, entry = 'backend/main.ts') {
   const settings = { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' };
-  const { child, ended, output } = runSource('backend/main.ts', [], {
+  const { child, ended, output } = runProgram(entry, [], {
     ...settings,
     ...environment,
   });
@@ -35,5 +37,5 @@ export async function startServerProcess(databaseUrl, environment = {}) {
     ended.then(({ code, output }) => reject(new Error(`exit ${code}: ${output}`)));
   });
   const stop = (signal = 'SIGTERM') => (child.kill(signal), ended);
-  return { url, pid: child.pid, output, stop };
+  return { url, port: new URL(url).port, pid: child.pid, output, stop };
 }

@@ -1,10 +1,15 @@
 import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { CsvPlace } from '@prumo/domain/dtos/csvImport';
+import { Refusal } from '@prumo/domain/dtos/errors';
+import { formatNumber } from '@prumo/domain/rules/text';
 import { type Info, parse } from 'csv-parse';
 
 const BYTES_A_TURN = 8 * 1024;
 const EXCEL_COLUMNS = 16_384;
+// Time and memory go by the row, and 10 MB can hold millions of them.
+const MAX_ROWS = 50_000;
+const TOO_MANY_ROWS = `O arquivo passa de ${formatNumber(MAX_ROWS)} linhas. Exclua as linhas vazias entre os dados, ou divida a planilha e importe cada parte.`;
 const LINE_BREAK = /\r\n?|\n/g;
 
 export interface SplitRow {
@@ -18,6 +23,12 @@ interface ParsedRecord {
   record: string[];
   raw: string;
   info: Info;
+}
+
+/** A spreadsheet saves every row that was ever formatted, up to a million, as a row of delimiters. */
+function withoutBlankEnd(text: Buffer, delimiter: string) {
+  const blanks = new Set(Buffer.from(`${delimiter} \r\n`));
+  return text.subarray(0, text.findLastIndex((byte) => !blanks.has(byte)) + 1);
 }
 
 /** Lets the server answer others between one piece and the next. */
@@ -50,12 +61,14 @@ export async function* splitRows(text: Buffer, delimiter: string): AsyncGenerato
     info: true,
     raw: true,
   }).on('skip', () => (endsInQuote = true));
-  const records: AsyncIterable<ParsedRecord> = Readable.from(piecesOf(text)).pipe(parser);
+  const pieces = piecesOf(withoutBlankEnd(text, delimiter));
+  const records: AsyncIterable<ParsedRecord> = Readable.from(pieces).pipe(parser);
 
   let rowsRead = 0;
   let breaksInCells = 0;
   function nextPlace({ empty_lines }: Info): CsvPlace {
-    const sheetRow = ++rowsRead + empty_lines;
+    if (++rowsRead > MAX_ROWS) throw new Refusal('too_large', TOO_MANY_ROWS);
+    const sheetRow = rowsRead + empty_lines;
     return { line: sheetRow + breaksInCells, sheetRow };
   }
 

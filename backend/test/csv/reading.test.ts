@@ -128,6 +128,13 @@ describe('refused files', () => {
   ])('%s', async (_name, file, cause) => {
     await expect(read(termSheet, file)).rejects.toThrow(cause);
   });
+
+  test('over 50,000 rows, not counting the blank ones at the end', async () => {
+    const full = `Termo;Definição\n${';\n'.repeat(49_998)}EPI;Luva\n`;
+    const { items } = await read(termSheet, full + '; ;;\r\n'.repeat(1_000_000));
+    expect(items).toEqual([{ term: 'EPI', definition: 'Luva' }]);
+    await expect(read(termSheet, `${full}EPC;Rede`)).rejects.toThrow('passa de 50.000 linhas');
+  });
 });
 
 describe('bad rows', () => {

@@ -2,7 +2,7 @@ import { useColors } from '@prumo/ui/theme/useColors';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { AlertsButton } from '../components/navigation/AlertsButton';
+import { AlertsButton } from '../components/navigation/nrs/AlertsButton';
 import { ScreenBar } from '../components/navigation/ScreenBar';
 import { useBackgroundWork } from '../hooks/useBackgroundWork';
 import { auditScreens } from './audits/auditScreens';

@@ -1,7 +1,7 @@
 import { buildReport } from '@prumo/domain/rules/report';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SAMPLE_DETAILS, sampleChecklist } from '../../domain/test/support/audits';
-import { auditPaths } from '../services/auditFiles';
+import { auditPaths } from '../services/audits/auditFiles';
 import { deviceFiles } from '../services/device/deviceFiles';
 import { auditQueries } from '../store/audits/auditQueries';
 import {

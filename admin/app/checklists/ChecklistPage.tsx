@@ -1,6 +1,6 @@
 import { checklistSchema } from '@prumo/domain/models/checklist';
 import { Page } from '@prumo/ui/layouts/Page';
-import { ChecklistForm } from '../../components/forms/ChecklistForm';
+import { ChecklistForm } from '../../components/forms/checklists/ChecklistForm';
 import { NEW_RECORD, type PageProps, type Routes } from '../../hooks/useAdminNavigation';
 import { useServerData } from '../../hooks/useServerData';
 

@@ -4,9 +4,9 @@ import { SearchBar } from '@prumo/ui/fields/SearchBar';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { useState } from 'react';
-import { NrCard } from '../../components/cards/NrCard';
+import { NrCard } from '../../components/cards/nrs/NrCard';
 import type { PageProps } from '../../hooks/useAdminNavigation';
-import { useNrEntries } from '../../hooks/useNrEntries';
+import { useNrEntries } from '../../hooks/nrs/useNrEntries';
 
 export function NrsPage({ navigation }: PageProps<'Nrs'>) {
   const nrs = useNrEntries();

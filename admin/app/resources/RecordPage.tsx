@@ -1,4 +1,4 @@
-import { RecordEditor, SavedRecordEditor } from '../../components/forms/records/RecordEditor';
+import { RecordEditor, SavedRecordEditor } from '../../components/forms/resources/RecordEditor';
 import { UnknownResource } from '../../components/layouts/UnknownResource';
 import { NEW_RECORD, type PageProps } from '../../hooks/useAdminNavigation';
 import { findResource } from '../../resources/findResource';

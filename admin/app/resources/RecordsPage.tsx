@@ -1,6 +1,6 @@
 import { recordStatusSchema } from '@prumo/domain/dtos/resources';
 import { UnknownResource } from '../../components/layouts/UnknownResource';
-import { RecordList } from '../../components/lists/RecordList';
+import { RecordList } from '../../components/lists/resources/RecordList';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 import { findResource } from '../../resources/findResource';
 

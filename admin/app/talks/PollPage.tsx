@@ -7,8 +7,8 @@ import { Notice } from '@prumo/ui/feedback/Notice';
 import { Button, type ButtonProps } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { PollResults } from '../../components/cards/PollResults';
-import { PollForm } from '../../components/forms/PollForm';
+import { PollResults } from '../../components/cards/talks/PollResults';
+import { PollForm } from '../../components/forms/talks/PollForm';
 import { usePolls } from '../../hooks/talks/usePolls';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 

@@ -3,8 +3,8 @@ import { monthLabel } from '@prumo/domain/rules/talkWording';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { PollWeekCard } from '../../components/cards/PollWeekCard';
-import { RaceCard } from '../../components/cards/RaceCard';
+import { PollWeekCard } from '../../components/cards/talks/PollWeekCard';
+import { RaceCard } from '../../components/cards/talks/RaceCard';
 import { usePolls } from '../../hooks/talks/usePolls';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 

@@ -2,7 +2,7 @@ import { isoMonth } from '@prumo/domain/models/fields';
 import { monthsLeftToEditor } from '@prumo/domain/rules/pollCalendar';
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { Page } from '@prumo/ui/layouts/Page';
-import { TalkForm } from '../../components/forms/TalkForm';
+import { TalkForm } from '../../components/forms/talks/TalkForm';
 import { useTalks } from '../../hooks/talks/useTalks';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 

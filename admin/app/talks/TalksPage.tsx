@@ -4,7 +4,7 @@ import { formatShortDay } from '@prumo/domain/rules/pollWording';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { TalkCard } from '../../components/cards/TalkCard';
+import { TalkCard } from '../../components/cards/talks/TalkCard';
 import { useTalks } from '../../hooks/talks/useTalks';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 

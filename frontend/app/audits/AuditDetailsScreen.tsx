@@ -2,7 +2,7 @@ import { Button } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { FormProvider } from 'react-hook-form';
-import { AuditDetailsFields } from '../../components/forms/AuditDetailsFields';
+import { AuditDetailsFields } from '../../components/forms/audits/AuditDetailsFields';
 import { useAuditDetailsForm } from '../../hooks/audits/useAuditDetailsForm';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

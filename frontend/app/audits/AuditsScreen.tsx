@@ -1,8 +1,8 @@
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { AuditCard } from '../../components/cards/AuditCard';
-import { AuditFaultNotices } from '../../components/cards/AuditFaultNotices';
+import { AuditCard } from '../../components/cards/audits/AuditCard';
+import { AuditFaultNotices } from '../../components/cards/audits/AuditFaultNotices';
 import { useAuditList } from '../../hooks/audits/useAuditList';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 

@@ -7,7 +7,7 @@ import { Fieldset } from '@prumo/ui/layouts/Fieldset';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { FormProvider } from 'react-hook-form';
-import { AuditDetailsFields } from '../../components/forms/AuditDetailsFields';
+import { AuditDetailsFields } from '../../components/forms/audits/AuditDetailsFields';
 import { LeaveGuard } from '../../components/navigation/LeaveGuard';
 import { useNewAudit } from '../../hooks/audits/useNewAudit';
 

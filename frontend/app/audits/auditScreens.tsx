@@ -1,4 +1,4 @@
-import { DeleteAuditButton } from '../../components/modals/DeleteAuditButton';
+import { DeleteAuditButton } from '../../components/modals/audits/DeleteAuditButton';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { RootStack } from '../RootStack';
 import { AuditDetailsScreen } from './AuditDetailsScreen';

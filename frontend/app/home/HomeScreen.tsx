@@ -5,10 +5,10 @@ import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import { useState } from 'react';
-import { DailyTalkCard } from '../../components/cards/DailyTalkCard';
-import { NextTalkCard } from '../../components/cards/NextTalkCard';
-import { OpenPollCard } from '../../components/cards/OpenPollCard';
-import { LatestNews } from '../../components/lists/LatestNews';
+import { DailyTalkCard } from '../../components/cards/fieldwork/DailyTalkCard';
+import { NextTalkCard } from '../../components/cards/talks/NextTalkCard';
+import { OpenPollCard } from '../../components/cards/talks/OpenPollCard';
+import { LatestNews } from '../../components/lists/fieldwork/LatestNews';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 

@@ -9,8 +9,8 @@ import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Prose } from '@prumo/ui/layouts/Prose';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { useState } from 'react';
-import { DeliveriesCard } from '../../components/cards/DeliveriesCard';
-import { DeliveryDialog } from '../../components/modals/DeliveryDialog';
+import { DeliveriesCard } from '../../components/cards/fieldwork/DeliveriesCard';
+import { DeliveryDialog } from '../../components/modals/fieldwork/DeliveryDialog';
 import { useDailyTalk } from '../../hooks/fieldwork/useDailyTalk';
 import { useOutsideApps } from '../../hooks/useOutsideApps';
 

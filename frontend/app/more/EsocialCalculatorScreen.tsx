@@ -7,7 +7,7 @@ import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import { useController } from 'react-hook-form';
-import { DeadlineDialog } from '../../components/modals/DeadlineDialog';
+import { DeadlineDialog } from '../../components/modals/fieldwork/DeadlineDialog';
 import { useEsocialCalculator } from '../../hooks/fieldwork/useEsocialCalculator';
 
 const EVENTS: Record<EsocialEvent['type'], { name: string; dateLabel: string; hint?: string }> = {

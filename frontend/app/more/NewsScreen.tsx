@@ -1,7 +1,7 @@
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { NewsCard } from '../../components/cards/NewsCard';
+import { NewsCard } from '../../components/cards/fieldwork/NewsCard';
 import { useNews } from '../../hooks/fieldwork/usePagedList';
 
 export function NewsScreen() {

@@ -3,7 +3,7 @@ import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { z } from 'zod';
-import { IndicatorCard } from '../../components/cards/IndicatorCard';
+import { IndicatorCard } from '../../components/cards/fieldwork/IndicatorCard';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
 import { useServerData } from '../../hooks/useServerData';
 import { serverSource } from '../../services/serverCache';

@@ -1,10 +1,10 @@
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { StorageUseCard } from '../../components/cards/StorageUseCard';
-import { DownloadAllNrs } from '../../components/forms/DownloadAllNrs';
-import { NrAlertsSwitch } from '../../components/forms/NrAlertsSwitch';
+import { DownloadAllNrs } from '../../components/forms/nrs/DownloadAllNrs';
+import { NrAlertsSwitch } from '../../components/forms/nrs/NrAlertsSwitch';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
-import { RestorePurchasesButton } from '../../components/study/RestorePurchasesButton';
+import { RestorePurchasesButton } from '../../components/forms/study/RestorePurchasesButton';
 
 const ABOUT: MenuRow = {
   screen: 'Privacy',

@@ -1,7 +1,7 @@
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { VacancyCard } from '../../components/cards/VacancyCard';
+import { VacancyCard } from '../../components/cards/fieldwork/VacancyCard';
 import { useVacancies } from '../../hooks/fieldwork/usePagedList';
 
 export function VacanciesScreen() {

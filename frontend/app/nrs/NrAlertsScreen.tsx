@@ -4,7 +4,7 @@ import { StatusChip } from '@prumo/ui/cards/StatusChip';
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { OfflineNotice } from '../../components/cards/OfflineNotice';
+import { OfflineNotice } from '../../components/cards/nrs/OfflineNotice';
 import { useNrListLoad } from '../../hooks/nrs/useNrListLoad';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';

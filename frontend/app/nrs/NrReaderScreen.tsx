@@ -2,8 +2,8 @@ import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { Spinner } from '@prumo/ui/feedback/Spinner';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { OfflineNotice } from '../../components/cards/OfflineNotice';
-import { NrText } from '../../components/reader/NrText';
+import { OfflineNotice } from '../../components/cards/nrs/OfflineNotice';
+import { NrText } from '../../components/layouts/nrs/NrText';
 import { useNrText } from '../../hooks/nrs/useNrText';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

@@ -1,7 +1,7 @@
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { BookCard } from '../../components/study/BookCard';
-import { NothingPublished } from '../../components/study/NothingPublished';
+import { BookCard } from '../../components/cards/study/BookCard';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { useBookshelf } from '../../hooks/study/useBookshelf';
 
 export function BooksScreen() {

@@ -2,8 +2,8 @@ import type { Lesson } from '@prumo/domain/models/study';
 import { RowCard } from '@prumo/ui/cards/RowCard';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { CourseTags } from '../../components/study/CourseTags';
-import { WithdrawnPage } from '../../components/study/WithdrawnPage';
+import { CourseTags } from '../../components/cards/study/CourseTags';
+import { WithdrawnPage } from '../../components/layouts/study/WithdrawnPage';
 import { useCourse } from '../../hooks/study/useCourse';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

@@ -7,7 +7,7 @@ import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
 import { Icon } from '@prumo/ui/theme/Icon';
 import { useState } from 'react';
-import { NothingPublished } from '../../components/study/NothingPublished';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { useDictionary } from '../../hooks/study/useDictionary';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

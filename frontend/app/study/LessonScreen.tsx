@@ -4,7 +4,7 @@ import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Prose } from '@prumo/ui/layouts/Prose';
-import { WithdrawnPage } from '../../components/study/WithdrawnPage';
+import { WithdrawnPage } from '../../components/layouts/study/WithdrawnPage';
 import { useCourse } from '../../hooks/study/useCourse';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useOutsideApps } from '../../hooks/useOutsideApps';

@@ -1,7 +1,7 @@
 import { questionCount } from '@prumo/domain/rules/quiz';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { MistakeCard } from '../../components/study/MistakeCard';
+import { MistakeCard } from '../../components/cards/study/MistakeCard';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectAttempt } from '../../store/study/attemptsSlice';

@@ -4,8 +4,8 @@ import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
 import { LeaveGuard } from '../../components/navigation/LeaveGuard';
-import { LeaveQuizDialog } from '../../components/study/LeaveQuizDialog';
-import { QuestionPage } from '../../components/study/QuestionPage';
+import { LeaveQuizDialog } from '../../components/modals/study/LeaveQuizDialog';
+import { QuestionPage } from '../../components/layouts/study/QuestionPage';
 import { useQuizRun } from '../../hooks/study/useQuizRun';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

@@ -1,7 +1,7 @@
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Prose } from '@prumo/ui/layouts/Prose';
-import { WithdrawnPage } from '../../components/study/WithdrawnPage';
+import { WithdrawnPage } from '../../components/layouts/study/WithdrawnPage';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 import { useServerData } from '../../hooks/useServerData';
 import { TERMS } from '../../services/study/studySources';

@@ -6,8 +6,8 @@ import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { AppText } from '@prumo/ui/theme/AppText';
 import { useState } from 'react';
-import { FacetField } from '../../components/study/FacetField';
-import { NothingPublished } from '../../components/study/NothingPublished';
+import { FacetField } from '../../components/forms/study/FacetField';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { useTips } from '../../hooks/study/useTips';
 
 const tipCount = (count: number) => countOf(count, 'dica', 'dicas');

@@ -5,12 +5,12 @@ import { GroupHeader } from '@prumo/ui/layouts/GroupHeader';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Stack } from '@prumo/ui/layouts/Stack';
-import { LastWinnerCard } from '../../components/cards/LastWinnerCard';
-import { RaceHero } from '../../components/cards/RaceHero';
-import { RaceRules } from '../../components/cards/RaceRules';
-import { RaceWeekCard } from '../../components/cards/RaceWeekCard';
-import { Standings } from '../../components/lists/Standings';
-import { MonthBar } from '../../components/navigation/MonthBar';
+import { LastWinnerCard } from '../../components/cards/talks/LastWinnerCard';
+import { RaceHero } from '../../components/cards/talks/RaceHero';
+import { RaceRules } from '../../components/cards/talks/RaceRules';
+import { RaceWeekCard } from '../../components/cards/talks/RaceWeekCard';
+import { Standings } from '../../components/lists/talks/Standings';
+import { MonthBar } from '../../components/navigation/talks/MonthBar';
 import { useRace } from '../../hooks/talks/useRace';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

@@ -3,8 +3,8 @@ import { isUpcoming } from '@prumo/domain/rules/talkAgenda';
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { RaceLinkCard } from '../../components/cards/RaceLinkCard';
-import { TalkCard } from '../../components/cards/TalkCard';
+import { RaceLinkCard } from '../../components/cards/talks/RaceLinkCard';
+import { TalkCard } from '../../components/cards/talks/TalkCard';
 import { useAgenda } from '../../hooks/talks/useAgenda';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

@@ -1,5 +1,5 @@
 import { type Report, reportFileName } from '@prumo/domain/rules/report';
-import { auditPaths } from '../auditFiles';
+import { auditPaths } from '../audits/auditFiles';
 import type { Services } from '../services';
 import type { ReportPhotos } from './findingsHtml';
 import { reportHtml } from './reportHtml';

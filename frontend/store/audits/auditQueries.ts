@@ -1,6 +1,6 @@
 import { type AuditItem, auditItemSchema } from '@prumo/domain/models/audit';
 import { z } from 'zod';
-import { auditPaths } from '../../services/auditFiles';
+import { auditPaths } from '../../services/audits/auditFiles';
 import { readStored } from '../../services/storedJson';
 import { queries } from '../queries';
 

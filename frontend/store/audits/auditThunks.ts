@@ -2,7 +2,7 @@ import type { AuditDetails } from '@prumo/domain/models/audit';
 import type { Checklist } from '@prumo/domain/models/checklist';
 import { startAudit } from '@prumo/domain/rules/audit';
 import { randomUUID } from 'expo-crypto';
-import { auditPaths } from '../../services/auditFiles';
+import { auditPaths } from '../../services/audits/auditFiles';
 import { writeStored } from '../../services/storedJson';
 import { loadAudits } from '../persistence/loadAudits';
 import { auditFaultsFound } from '../storageSlice';

@@ -1,7 +1,7 @@
 import { MAX_PHOTOS } from '@prumo/domain/models/audit';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
-import { auditPaths } from '../../services/auditFiles';
+import { auditPaths } from '../../services/audits/auditFiles';
 import { FOLDERS } from '../../services/fileStore';
 import type { PhotoSource } from '../../services/photos';
 import { readStored, writeStored } from '../../services/storedJson';

@@ -1,6 +1,6 @@
 import { auditSchema } from '@prumo/domain/models/audit';
-import { readLatestCopy } from '../../services/auditCopies';
-import { auditPaths } from '../../services/auditFiles';
+import { readLatestCopy } from '../../services/audits/auditCopies';
+import { auditPaths } from '../../services/audits/auditFiles';
 import type { FileStore } from '../../services/fileStore';
 import { readStored } from '../../services/storedJson';
 import type { AuditsById } from '../audits/auditsSlice';

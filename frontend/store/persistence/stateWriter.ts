@@ -1,6 +1,6 @@
 import type { Audit } from '@prumo/domain/models/audit';
-import { keepCopy } from '../../services/auditCopies';
-import { auditPaths } from '../../services/auditFiles';
+import { keepCopy } from '../../services/audits/auditCopies';
+import { auditPaths } from '../../services/audits/auditFiles';
 import type { FileStore } from '../../services/fileStore';
 import { writeStored } from '../../services/storedJson';
 import { type LoadedState, type SavedState, slicePath } from './loadSavedState';

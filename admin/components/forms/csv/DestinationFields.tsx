@@ -3,7 +3,7 @@ import { SelectField } from '@prumo/ui/fields/SelectField';
 import { TextField } from '@prumo/ui/fields/TextField';
 import type { ChecklistDestination } from '../../../hooks/csv/useChecklistDestination';
 import { NEW_RECORD } from '../../../hooks/useAdminNavigation';
-import { useNrEntries } from '../../../hooks/useNrEntries';
+import { useNrEntries } from '../../../hooks/nrs/useNrEntries';
 import { EitherChoice } from './EitherChoice';
 
 interface DestinationFieldsProps {

@@ -21,7 +21,7 @@ export const caController: Controller = async (app, { context, cache }) => {
 
   async function sendCa(reply: FastifyReply, number: string) {
     const edition = await cache.prepare('ca-edition', readEdition);
-    const json = await recall(edition.etag, number);
+    const json = await recall(edition.etag, Number(number));
     if (!json) throw new Refusal('not_found', 'CA não encontrado');
     return reply.headers(HEADERS).send(json);
   }

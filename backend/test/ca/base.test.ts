@@ -4,6 +4,7 @@ import iconv from 'iconv-lite';
 import { expect } from 'vitest';
 import { addCaSamples } from '../../../dev/server/samples/caSamples';
 import { importCaExport } from '../../services/ca/importing';
+import { createCaMemory } from '../../services/ca/memory';
 import { test } from '../support/apiTest';
 import { caRow, caRows, FORMS, importCas, PACKINGS, withFile } from '../support/caExports';
 import { manage } from '../support/processes';
@@ -72,6 +73,14 @@ test('a CA is valid through its date in Brasília, and other statuses stay', asy
     'suspended',
     'valid',
   ]);
+});
+
+test('answers stay right when they outgrow the memory kept for them', async ({ server }) => {
+  await importCas(server, caRows(5));
+  const recall = createCaMemory(server.context, 1000);
+  const answers = [];
+  for (const number of [1, 1, 9, 2, 3, 1, 9, 9, 4, 5, 5, 2]) answers.push(await recall('a', number));
+  expect(answers.map((json) => (json ? JSON.parse(json).number : '-')).join('')).toBe('11-231--4552');
 });
 
 test('an upload replaces the base at once; a cut or small one changes nothing', async ({

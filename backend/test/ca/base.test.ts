@@ -79,8 +79,11 @@ test('answers stay right when they outgrow the memory kept for them', async ({ s
   await importCas(server, caRows(5));
   const recall = createCaMemory(server.context, 1000);
   const answers = [];
-  for (const number of [1, 1, 9, 2, 3, 1, 9, 9, 4, 5, 5, 2]) answers.push(await recall('a', number));
-  expect(answers.map((json) => (json ? JSON.parse(json).number : '-')).join('')).toBe('11-231--4552');
+  for (const number of [1, 1, 9, 2, 3, 1, 9, 9, 4, 5, 5, 2])
+    answers.push(await recall('a', number));
+  expect(answers.map((json) => (json ? JSON.parse(json).number : '-')).join('')).toBe(
+    '11-231--4552',
+  );
 });
 
 test('an upload replaces the base at once; a cut or small one changes nothing', async ({

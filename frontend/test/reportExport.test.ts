@@ -1,8 +1,9 @@
+import { EMPTY_REMARK } from '@prumo/domain/models/audit';
 import { buildReport } from '@prumo/domain/rules/report';
 import fc from 'fast-check';
 import { Platform, Share } from 'react-native';
 import { finishedOf, sampleChecklist } from '../../domain/test/support/audits';
-import { cameraPhoto } from '../../test/support/photos';
+import { cameraPhoto, grainyPhoto } from '../../test/support/photos';
 import { deviceFiles } from '../services/device/deviceFiles';
 import { devicePhotos } from '../services/device/devicePhotos';
 import { devicePrinter } from '../services/device/devicePrinter';
@@ -16,8 +17,8 @@ import { launch } from './support/launch';
 import otherApps from './support/native/otherApps';
 
 const reportOf = (audit) => buildReport(audit, sampleChecklist(audit.answers.length).items);
-const print = (audit) =>
-  exportReport({ files: deviceFiles, printer: devicePrinter }, reportOf(audit));
+const print = (audit, photos?) =>
+  exportReport({ files: deviceFiles, photos, printer: devicePrinter }, reportOf(audit));
 const imagesIn = (page) => [...String(page).matchAll(/src="([^"]*)"/g)].map(([, source]) => source);
 
 test("the PDF is A4 at a fixed text size, and is kept under the report's latest name", async () => {
@@ -54,6 +55,27 @@ test("photos travel inside the page, after the cache is emptied and the app's fo
   expect(imagesIn(page)).toEqual(inline.slice(1));
   expect(page).toContain('Foto indisponível');
   expect(page).not.toContain('file:');
+});
+
+test('sixty heavy photos all print, in under 8 MB, and the audit keeps them as they were', async () => {
+  const jpeg = await devicePhotos.toReportJpeg(disk.put('/DCIM/1.jpg', await grainyPhoto(1)));
+  const paths = Array.from({ length: 60 }, (_, index) => `photos/${index}.jpg`);
+  for (const path of paths) await deviceFiles.writeBase64(path, jpeg);
+  const remarks = paths.map((path) => ({ ...EMPTY_REMARK, photoUris: [path] }));
+  // All sixty are alike, so one is shrunk for them all.
+  let shrunk;
+  const photos = { toReportJpeg: (...call) => (shrunk ??= devicePhotos.toReportJpeg(...call)) };
+
+  const images = imagesIn(disk.get(await print(finishedOf('n'.repeat(60), { remarks }), photos)));
+
+  expect(images.length).toBe(60);
+  expect(Buffer.byteLength(images.join(''), 'base64')).toBeLessThan(7_600_000);
+  expect(await deviceFiles.sizeOf('photos')).toBe(60 * Buffer.byteLength(jpeg, 'base64'));
+});
+
+test('a page too long for Android is refused, and never saved as a blank PDF', async () => {
+  await expect(devicePrinter.printToPdf('x'.repeat(16_000_000), 'a.pdf')).rejects.toThrow();
+  expect(disk.files()).toEqual([]);
 });
 
 test('nothing typed in any field changes the tags of the page', () => {

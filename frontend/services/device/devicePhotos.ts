@@ -6,14 +6,12 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
-import type { Photos } from '../photos';
+import { MAX_PHOTO_BYTES, type Photos } from '../photos';
 import { discardCached } from './deviceFiles';
 
-// Tried in order until the photo fits. Only gravel, mesh or foliage gets past the first size.
-const LONG_SIDES = [1280, 1024, 800];
+// Tried in order until the photo fits. The smallest sizes are for a report of over 100 photos.
+const LONG_SIDES = [1280, 1024, 800, 560, 400];
 const QUALITIES = [0.7, 0.5, 0.3];
-// Thirty photos of this size still make a report that any mailbox takes.
-const MAX_BYTES = 250_000;
 
 const urisOf = ({ assets }: ImagePickerResult) => assets?.map(({ uri }) => uri) ?? [];
 
@@ -26,7 +24,7 @@ async function photograph() {
   });
 }
 
-async function encodeWithinBudget(shrinkTo: (longSide: number) => Promise<ImageRef>) {
+async function encodeWithin(maxBytes: number, shrinkTo: (longSide: number) => Promise<ImageRef>) {
   let jpeg = '';
   for (const longSide of LONG_SIDES) {
     const image = await shrinkTo(longSide);
@@ -35,7 +33,7 @@ async function encodeWithinBudget(shrinkTo: (longSide: number) => Promise<ImageR
       discardCached(saved.uri);
       if (!saved.base64) throw new Error('The photo could not be encoded.');
       jpeg = saved.base64;
-      if ((jpeg.length * 3) / 4 <= MAX_BYTES) return jpeg;
+      if ((jpeg.length * 3) / 4 <= maxBytes) return jpeg;
     }
   }
   return jpeg;
@@ -58,7 +56,7 @@ export const devicePhotos: Photos = {
   },
 
   // Decoding applies the EXIF orientation, and encoding writes no EXIF, so no location either.
-  async toReportJpeg(uri) {
+  async toReportJpeg(uri, maxBytes = MAX_PHOTO_BYTES) {
     const context = ImageManipulator.manipulate(uri);
     const held: { release(): void }[] = [context];
     async function render() {
@@ -71,7 +69,7 @@ export const devicePhotos: Photos = {
       const original = await render().catch(() => null);
       if (!original) return null;
       const side = original.width >= original.height ? 'width' : 'height';
-      return await encodeWithinBudget((longSide) => {
+      return await encodeWithin(maxBytes, (longSide) => {
         context.resize({ [side]: Math.min(original[side], longSide) });
         return render();
       });

@@ -4,11 +4,14 @@ import { Platform } from 'react-native';
 import { disk } from '../disk';
 import { pathOf, readBytes, writeBytes } from './fileSystem';
 
+// Android's web view takes a page as base64 of up to 20 MiB, and shows a longer one blank.
+const LONGEST_PAGE = Platform.OS === 'android' ? 15_500_000 : Infinity;
+
 export default {
   /** The file gets a random name in the cache. Here it holds the page itself, for tests to read. */
   printToFileAsync: jest.fn(async ({ html }) => {
     const path = `${disk.cache}/${randomUUID()}.pdf`;
-    writeBytes(path, Buffer.from(html));
+    writeBytes(path, Buffer.from(html.length > LONGEST_PAGE ? '' : html));
     return { uri: `file://${path}`, numberOfPages: 1 };
   }),
 

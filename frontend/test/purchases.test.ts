@@ -27,6 +27,12 @@ test.each([
   expect(premiumUntil(store)).toBe(PAID_UNTIL);
 });
 
+test('Premium outlives a relaunch however the store spells its end', async () => {
+  const billing = { buy: async () => 'purchased', premiumUntil: '2199-01-01T00:00:00-0300' };
+  await (await launch({ billing })).dispatch(buyPlan('monthly'));
+  expect(premiumUntil(await launch())).toBe(billing.premiumUntil);
+});
+
 test('a restore that finds no receipt, as after a refund, ends Premium', async () => {
   const store = await launchSubscribed({ restore: async () => {}, premiumUntil: null });
   expect(await store.dispatch(restorePurchases())).toBe('nothingToRestore');

@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-export const premiumStateSchema = z.object({
-  premiumUntil: z.iso.datetime({ offset: true }).nullable(),
-});
+// Any text: stores spell ISO 8601 in several ways, and a refused one would end Premium at launch.
+export const premiumStateSchema = z.object({ premiumUntil: z.string().nullable() });
 
 const initialState: z.infer<typeof premiumStateSchema> = { premiumUntil: null };
 

@@ -1,8 +1,10 @@
 /** Stops a build that would ship an app with no server to talk to. The rest is in app.json. */
 module.exports = ({ config }) => {
-  if (!/^https?:\/\/./.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+  // Android and iOS block plain http in a release.
+  const reachable = process.env.NODE_ENV === 'production' ? /^https:\/\/./ : /^https?:\/\/./;
+  if (!reachable.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
     console.error(
-      'Set EXPO_PUBLIC_API_URL to the server’s address, such as https://prumo.example.',
+      'Set EXPO_PUBLIC_API_URL to the server’s https address, such as https://prumo.example.',
     );
     process.exit(1);
   }

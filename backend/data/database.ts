@@ -10,6 +10,7 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const MIGRATIONS_FOLDER = fileURLToPath(new URL('../migrations', import.meta.url));
 const CONNECT_TIMEOUT_MS = 5000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 async function applyMigrations(pool: pg.Pool) {
   const client = await pool.connect();
@@ -24,6 +25,21 @@ async function applyMigrations(pool: pg.Pool) {
   }
 }
 
+/**
+ * Drizzle's own never gives the connection back when BEGIN fails, so a few dropped connections
+ * would leave the pool empty until a restart.
+ */
+const transactionsOn =
+  (pool: pg.Pool): Database['transaction'] =>
+  async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, DRIZZLE_OPTIONS).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+
 /** Connects and migrates. End it with `$client.end()`. */
 export async function openDatabase(connectionString: string) {
   const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
@@ -31,5 +47,5 @@ export async function openDatabase(connectionString: string) {
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   await applyMigrations(pool);
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, DRIZZLE_OPTIONS), { transaction: transactionsOn(pool) });
 }

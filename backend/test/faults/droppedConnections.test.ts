@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { administer } from '../../../dev/server/devDatabase';
+import { isConnectionFailure } from '../../data/databaseErrors';
+import { createPoll } from '../../services/talks/pollPlanning';
 import { addPoll, countsOf, vote } from '../support/polls';
 import { startTestServer } from '../support/testServer';
 
@@ -53,4 +55,20 @@ test('when PostgreSQL drops its connections under load: 503s, recovery, and no v
   for (const { status } of await Promise.all(answered(201).map(retry))) expect(status).toBe(409);
   await Promise.all(answered(503).map(retry));
   expect(countsOf((await server.get('/polls/current')).body)).toEqual([answers.length, 0]);
+});
+
+test('connections that die as a transaction begins do not use up the pool', async ({
+  onTestFinished,
+}) => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  const pool = server.context.db.$client;
+  const plan = () => createPoll(server.context, { weekStart: '2027-01-04', themes: ['A', 'B'] });
+
+  for (let cut = 0; cut < pool.options.max; cut++) {
+    pool.once('acquire', (client) => client.connection.stream.destroy());
+    await expect(plan()).rejects.toSatisfy(isConnectionFailure);
+  }
+  expect((await server.get('/health')).status).toBe(200);
+  expect(await plan()).toMatchObject({ status: 'open' });
 });

@@ -1,9 +1,12 @@
 import { boolean, customType, integer, uuid } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+
+const parseInstant: (text: string) => Date = pg.types.getTypeParser(pg.types.builtins.TIMESTAMPTZ);
 
 /** A timestamptz that is an ISO 8601 UTC string in code, as it is in the API. */
 export const instant = customType<{ data: string; driverData: string }>({
   dataType: () => 'timestamp with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: (value) => parseInstant(value).toISOString(),
 });
 
 export const randomId = () => uuid().primaryKey().defaultRandom();

@@ -13,6 +13,7 @@ import { checklists } from '../data/tables/checklists';
 import { nrs } from '../data/tables/nrs';
 import type { Context } from './context';
 import { inTurn } from './nrs/texts';
+import { withLock } from './withLock';
 
 const naturalOrder = new Intl.Collator('pt-BR', { numeric: true });
 
@@ -72,14 +73,23 @@ async function requireNewest(context: Context, id: string, version: number) {
   return newest;
 }
 
-export const editChecklist = async (context: Context, id: string, edit: ChecklistEdit) =>
-  publishChecklist(context, edit, await requireNewest(context, id, edit.version));
+/** Keeps a checklist from being edited or deleted between a check of its version and a write. */
+export const withChecklistsLocked = <Result>(
+  context: Context,
+  work: (locked: Context) => Promise<Result>,
+) => withLock(context, 'checklists', work);
+
+export const editChecklist = (context: Context, id: string, edit: ChecklistEdit) =>
+  withChecklistsLocked(context, async (locked) =>
+    publishChecklist(locked, edit, await requireNewest(locked, id, edit.version)),
+  );
 
 /** Audits keep a copy of their items, so none depends on these rows. */
-export async function deleteChecklist(context: Context, id: string, version: number) {
-  await requireNewest(context, id, version);
-  await context.db.delete(checklists).where(eq(checklists.id, id));
-}
+export const deleteChecklist = (context: Context, id: string, version: number) =>
+  withChecklistsLocked(context, async (locked) => {
+    await requireNewest(locked, id, version);
+    await locked.db.delete(checklists).where(eq(checklists.id, id));
+  });
 
 export async function summarizeChecklists(context: Context): Promise<ChecklistSummary[]> {
   const changes = await inTurn(context, ({ db }) =>

@@ -15,6 +15,8 @@ const ATTEMPT_WINDOW_MS = 5 * 60_000;
 // Checked when the login is unknown, so that the time taken does not tell which logins exist.
 const NOBODYS_HASH = bcrypt.genSaltSync(HASH_COST).padEnd(60, '.');
 
+type StoredEditor = typeof editors.$inferSelect;
+
 const hashToken = (token: string) => createHash('sha256').update(token).digest('hex');
 const later = (now: Date, ms: number) => new Date(now.getTime() + ms).toISOString();
 
@@ -32,21 +34,30 @@ async function countAttempt({ db, clock }: Context, login: string) {
   if (attempts && attempts.count > MAX_ATTEMPTS) throw new Refusal('rate_limited');
 }
 
-async function passwordMatches(context: Context, { login, password }: Credentials) {
+/** The editor, if that is its password. */
+async function authenticate(context: Context, { login, password }: Credentials) {
   const { db } = context;
   await countAttempt(context, login);
   const [editor] = await db.select().from(editors).where(eq(editors.login, login));
-  if (!(await bcrypt.compare(password, editor?.passwordHash ?? NOBODYS_HASH))) return false;
+  if (!(await bcrypt.compare(password, editor?.passwordHash ?? NOBODYS_HASH))) return undefined;
   await db.delete(passwordAttempts).where(eq(passwordAttempts.login, login));
-  return true;
+  return editor;
 }
 
-async function issueToken({ db, clock }: Context, login: string) {
+async function issueToken({ db, clock }: Context, { login, passwordHash }: StoredEditor) {
   const token = randomBytes(32).toString('base64url');
+  const expiresAt = later(clock(), SIGN_IN_LIFETIME_MS);
   await db.delete(signIns).where(lte(signIns.expiresAt, clock().toISOString()));
-  await db
-    .insert(signIns)
-    .values({ tokenHash: hashToken(token), login, expiresAt: later(clock(), SIGN_IN_LIFETIME_MS) });
+  await db.transaction(async (tx) => {
+    // A password that was replaced while it was being checked must not sign anybody in.
+    const [unchanged] = await tx
+      .select()
+      .from(editors)
+      .where(and(eq(editors.login, login), eq(editors.passwordHash, passwordHash)))
+      .for('share');
+    if (!unchanged) throw new Refusal('invalid_credentials');
+    await tx.insert(signIns).values({ tokenHash: hashToken(token), login, expiresAt });
+  });
   return token;
 }
 
@@ -64,12 +75,14 @@ export async function saveEditor({ db }: Context, { login, password }: Credentia
     await tx.delete(signIns).where(eq(signIns.login, login));
     await tx.delete(passwordAttempts).where(eq(passwordAttempts.login, login));
   });
+  return { login, passwordHash };
 }
 
 /** Returns the token for the sign-in cookie. */
 export async function signIn(context: Context, credentials: Credentials) {
-  if (!(await passwordMatches(context, credentials))) throw new Refusal('invalid_credentials');
-  return issueToken(context, credentials.login);
+  const editor = await authenticate(context, credentials);
+  if (!editor) throw new Refusal('invalid_credentials');
+  return issueToken(context, editor);
 }
 
 export async function signOut({ db }: Context, token: string) {
@@ -78,11 +91,10 @@ export async function signOut({ db }: Context, token: string) {
 
 /** Returns a new token, since the change revokes every earlier one. */
 export async function changePassword(context: Context, login: string, change: PasswordChange) {
-  if (!(await passwordMatches(context, { login, password: change.currentPassword }))) {
+  if (!(await authenticate(context, { login, password: change.currentPassword }))) {
     throw new Refusal('invalid_request', 'A senha atual está incorreta.');
   }
-  await saveEditor(context, { login, password: change.newPassword });
-  return issueToken(context, login);
+  return issueToken(context, await saveEditor(context, { login, password: change.newPassword }));
 }
 
 export async function requireEditor({ db, clock }: Context, token: string): Promise<Editor> {

@@ -1,7 +1,9 @@
 import { expect } from 'vitest';
 import { TEST_LOGIN } from '../../dev/server/testLogin';
 import { editors } from '../data/tables/editors';
+import { saveEditor } from '../services/editors';
 import { test } from './support/apiTest';
+import { queueBehindLock } from './support/locks';
 import { manage } from './support/processes';
 
 const logIn = (server, credentials = TEST_LOGIN, headers = {}) =>
@@ -103,6 +105,17 @@ test('changing the password needs the current one and revokes earlier cookies', 
   expect((await editor.get('/me', { cookie })).status).toBe(200);
   expect((await logIn(server)).status).toBe(401);
   expect((await logIn(server, { ...TEST_LOGIN, password: newPassword })).status).toBe(200);
+});
+
+test('a sign-in with the old password does not outlive a reset that it races', async ({
+  server,
+}) => {
+  await server.editor();
+  const [, late] = await queueBehindLock(server, 'lock table sign_ins in share mode', [
+    () => saveEditor(server.context, { ...TEST_LOGIN, password: 'outra senha longa' }),
+    () => logIn(server),
+  ]);
+  expect(late.body.code).toBe('invalid_credentials');
 });
 
 test('a login takes eight guesses in five minutes, even all at once', async ({ server }) => {

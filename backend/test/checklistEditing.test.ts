@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { findChecklistTasks } from '../services/checklists';
+import { queueBehindLock } from './support/locks';
 import { test } from './support/nrTest';
 import { correctNrText, nrItem, publishNrText } from './support/nrTexts';
 
@@ -36,6 +37,16 @@ test('each edit of a checklist is its next version, based on the newest', async 
   expect((await editor.delete(`${path}?revision=2`)).status).toBe(204);
   expect(await edit(2)).toBe(404);
   expect((await server.get('/checklists')).body).toEqual([]);
+});
+
+test('a deletion just behind an edit does not take the new version', async ({ server, editor }) => {
+  const path = `/checklists/${(await editor.post('/checklists', checklistOf('A?'))).body.id}`;
+  const replies = await queueBehindLock(server, 'lock table checklists in share mode', [
+    () => editor.put(path, { ...checklistOf('B?'), version: 1 }),
+    () => editor.delete(`${path}?revision=1`),
+  ]);
+  expect(replies.map(({ status }) => status)).toEqual([200, 409]);
+  expect((await editor.get(path)).body.version).toBe(2);
 });
 
 test('a checklist has from 1 to 1,000 items', async ({ editor }) => {

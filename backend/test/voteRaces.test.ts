@@ -4,32 +4,13 @@ import { votes } from '../data/tables/talks';
 import { createBallotBox } from '../services/talks/ballotBox';
 import { currentPoll } from '../services/talks/polls';
 import { test } from './support/apiTest';
+import { queueBehindLock } from './support/locks';
 import { addPoll, countsOf, vote } from './support/polls';
 import { startServerProcess } from './support/processes';
 import { TEST_TIME } from './support/testServer';
 
-/** Queues the actions for the poll's row in that order, then lets them all go. */
-async function inLockOrder({ context }, actions) {
-  const pool = context.db.$client;
-  const holder = await pool.connect();
-  const waiting = () =>
-    pool.query(
-      `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-    );
-  const started = [];
-  try {
-    await holder.query('begin; select from polls for update');
-    for (const action of actions) {
-      started.push(action());
-      await expect
-        .poll(async () => (await waiting()).rowCount, { timeout: 20_000 })
-        .toBe(started.length);
-    }
-  } finally {
-    holder.release(true);
-  }
-  return Promise.all(started);
-}
+const inLockOrder = (server, actions) =>
+  queueBehindLock(server, 'select from polls for update', actions);
 
 /** Reads the poll on a second server, whose clock has already reached Monday. */
 const closeElsewhere = ({ context }) =>

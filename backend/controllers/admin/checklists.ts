@@ -1,3 +1,4 @@
+import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
 import {
   checklistEditSchema,
   checklistInputSchema,
@@ -75,4 +76,3 @@ export const adminChecklistsController: Controller = async (app, { context }) =>
     },
   );
 };
-import { revisionQuerySchema } from '@prumo/domain/dtos/revision';

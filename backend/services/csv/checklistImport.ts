@@ -9,10 +9,9 @@ import {
   type ItemInput,
   itemSheetFor,
 } from '../../importers/csv/sheets/checklistItemSheet';
-import { listChecklists, publishChecklist } from '../checklists';
+import { listChecklists, publishChecklist, withChecklistsLocked } from '../checklists';
 import type { Context } from '../context';
 import { firstSpelling } from './firstSpelling';
-import { oneAtATime } from './oneAtATime';
 
 const fingerprint = (item: ItemInput) => fingerprintOf(checklistItemSheet, item);
 
@@ -87,8 +86,8 @@ export function importChecklistCsv(
   file: Buffer,
   options: ChecklistCsvOptions,
 ): Promise<CsvOutcome> {
-  return oneAtATime(context, 'checklist-items', async (transaction) => {
-    const { target, items, changes, preview } = await plan(transaction, file, options);
+  return withChecklistsLocked(context, async (locked) => {
+    const { target, items, changes, preview } = await plan(locked, file, options);
     refuseProblems(preview);
     if (!changes) return { added: 0 };
     // Replacing a version that the editor never saw would drop items unannounced.
@@ -97,7 +96,7 @@ export function importChecklistCsv(
     if (!nrId || !title) {
       throw new Refusal('invalid_request', 'Informe a NR e o título do novo checklist.');
     }
-    const { version } = await publishChecklist(transaction, { nrId, title, items }, target);
+    const { version } = await publishChecklist(locked, { nrId, title, items }, target);
     return { added: preview.counts.new, version };
   });
 }

@@ -20,8 +20,8 @@ import { termSheet } from '../../importers/csv/sheets/termSheet';
 import { tipSheet } from '../../importers/csv/sheets/tipSheet';
 import type { Context } from '../context';
 import { createRecords } from '../resources/writeRecords';
+import { withLock } from '../withLock';
 import { firstSpelling } from './firstSpelling';
-import { oneAtATime } from './oneAtATime';
 
 // Far below PostgreSQL's 65,535 parameters, and short enough for other requests to go between.
 const ROWS_A_QUERY = 1000;
@@ -98,13 +98,13 @@ export function importStudyCsv(
   file: Buffer,
   { defaultTopic, publish }: StudyCsvOptions,
 ): Promise<CsvOutcome> {
-  return oneAtATime(context, resource, async (transaction) => {
-    const { preview, newItems, respell } = await plan(transaction, KINDS[resource], file);
+  return withLock(context, `csv ${resource}`, async (locked) => {
+    const { preview, newItems, respell } = await plan(locked, KINDS[resource], file);
     refuseProblems(preview);
     const records = withTopic(resource, newItems, defaultTopic);
     for (let start = 0; start < records.length; start += ROWS_A_QUERY) {
       const batch = records.slice(start, start + ROWS_A_QUERY).map(respell);
-      await createRecords(transaction, resource, batch, { published: publish });
+      await createRecords(locked, resource, batch, { published: publish });
     }
     return { added: records.length };
   });

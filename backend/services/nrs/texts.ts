@@ -6,6 +6,7 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { nrs, nrTexts, nrVersions } from '../../data/tables/nrs';
 import type { Context } from '../context';
+import { withLock } from '../withLock';
 
 export type NrText = Omit<
   typeof nrTexts.$inferSelect,
@@ -40,9 +41,7 @@ export async function findStoredNr({ db }: Context, id: string): Promise<StoredN
  * The lock lasts until the commit, so versions become visible in the order they were taken.
  */
 export function inTurn<Result>(context: Context, work: (turn: Context) => Promise<Result>) {
-  return context.db.transaction(async (db) => {
-    const turn = { ...context, db };
-    await db.execute(sql`select pg_advisory_xact_lock(hashtext('prumo nrs'))`);
+  return withLock(context, 'nrs', async (turn) => {
     await releaseDueTexts(turn);
     return work(turn);
   });

@@ -12,6 +12,7 @@ import { and, eq, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../../data/database';
 import { pollOptions, polls } from '../../data/tables/talks';
 import type { Context } from '../context';
+import { withLock } from '../withLock';
 import { settleUpToNow } from './settlement';
 import { latestUpTo, selectPolls, type StoredPoll } from './storedPolls';
 import { recordTheme } from './themes';
@@ -31,14 +32,10 @@ export async function listPolls(context: Context, upTo?: string): Promise<Editor
 }
 
 /** Editors take turns, since two plans that share themes would otherwise deadlock on them. */
-const inTurn = <Result>(
-  { db, clock }: Context,
+const withPlansLocked = <Result>(
+  context: Context,
   work: (tx: Database, week: string) => Promise<Result>,
-) =>
-  db.transaction(async (tx) => {
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('prumo poll planning'))`);
-    return work(tx, weekAt(clock()));
-  });
+) => withLock(context, 'poll planning', ({ db, clock }) => work(db, weekAt(clock())));
 
 async function readPoll(tx: Database, id: string, week: string) {
   const [poll] = await selectPolls(tx, eq(polls.id, id));
@@ -58,7 +55,7 @@ async function lockForChange(tx: Database, id: string, revision: number, week: s
 }
 
 export const createPoll = (context: Context, { weekStart, themes }: NewPoll) =>
-  inTurn(context, async (tx, week) => {
+  withPlansLocked(context, async (tx, week) => {
     if (weekStart < week) throw new Refusal('not_allowed', 'Essa semana já terminou.');
     const [poll] = await tx
       .insert(polls)
@@ -86,7 +83,7 @@ function keptIds({ options: stored }: EditorPoll, edited: PollEdit['options']) {
 }
 
 export const editPoll = (context: Context, pollId: string, { revision, options }: PollEdit) =>
-  inTurn(context, async (tx, week) => {
+  withPlansLocked(context, async (tx, week) => {
     const ids = keptIds(await lockForChange(tx, pollId, revision, week), options);
     const staying = ids.filter((id) => id !== undefined);
     await tx
@@ -107,7 +104,7 @@ export const editPoll = (context: Context, pollId: string, { revision, options }
   });
 
 export const deletePoll = (context: Context, id: string, revision: number) =>
-  inTurn(context, async (tx, week) => {
+  withPlansLocked(context, async (tx, week) => {
     const { options } = await lockForChange(tx, id, revision, week);
     if (totalVotes(options) > 0) {
       throw new Refusal('not_allowed', 'A enquete já tem votos e não pode ser excluída.');

@@ -5,6 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../data/database';
 import { polls, talks } from '../../data/tables/talks';
 import type { Context } from '../context';
+import { withLock } from '../withLock';
 import { selectPolls } from './storedPolls';
 
 const awaitsResult = (week: string) => sql`(not settled and week_start < ${week})`;
@@ -40,13 +41,12 @@ async function recordTalks(tx: Database, week: string) {
  * Records every result that the clock has made due, and gives the running week.
  * Whatever reads polls or talks calls it first, so no timer is needed and downtime loses nothing.
  */
-export async function settleUpToNow({ db, clock }: Context): Promise<string> {
-  const week = weekAt(clock());
-  const due = await db.$count(polls, sql`${awaitsResult(week)} or ${awaitsTalk(week)}`);
+export async function settleUpToNow(context: Context): Promise<string> {
+  const week = weekAt(context.clock());
+  const due = await context.db.$count(polls, sql`${awaitsResult(week)} or ${awaitsTalk(week)}`);
   if (due > 0) {
-    await db.transaction(async (tx) => {
-      // Servers take turns, and the later one finds nothing left to do.
-      await tx.execute(sql`select pg_advisory_xact_lock(hashtext('prumo poll results'))`);
+    // Servers take turns, and the later one finds nothing left to do.
+    await withLock(context, 'poll results', async ({ db: tx }) => {
       await recordWinners(tx, week);
       await recordTalks(tx, week);
     });

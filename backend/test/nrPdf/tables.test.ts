@@ -49,6 +49,32 @@ describe("an NR's tables", () => {
     );
   });
 
+  it('drops a cell’s hyphen only from a word that the text also has whole', async () => {
+    const markup = await markupOf(
+      'A profundidade da cova, sem nhexano.',
+      table([['Profun-\ndidade \n(cm)', 'Couve-\nflor', 'n-\nhexano']]),
+    );
+    expect(markup).toContain(html([['Profundidade<br />(cm)', 'Couve-flor', 'n-hexano']]));
+  });
+
+  it('makes rows of the last two values of lists that a border cuts', async () => {
+    const markup = await markupOf(
+      table([
+        ['10 \n20 \n30 ', '1 \n2 \n3 '],
+        ['> 30 < 40 \n> 40 ', '4 \n5 '],
+      ]),
+    );
+    expect(markup).toBe(
+      html([
+        ['10', '1'],
+        ['20', '2'],
+        ['30', '3'],
+        ['&gt; 30 &lt; 40', '4'],
+        ['&gt; 40', '5'],
+      ]),
+    );
+  });
+
   it('mends a number that its cell is too narrow for', async () => {
     const markup = await markupOf(table([['Lote', '1234567890123456\n78']]));
     expect(markup).toBe(html([['Lote', '123456789012345678']]));

@@ -57,7 +57,7 @@ function continues(paragraph: Paragraph, line: Line, next: Line, margin: number)
 }
 
 function separator(line: Line, next: Line, margin: number): string {
-  // The Ministry does not hyphenate, so a hyphen at the end of a line belongs to the word.
+  // Running text is not hyphenated, so a hyphen at the end of a line belongs to the word.
   const hyphenated = /\p{L}-$/u.test(line.text) || (/\S[-/]$/.test(line.text) && !line.endsInSpace);
   return hyphenated || isCut(line, next, margin) ? '' : ' ';
 }

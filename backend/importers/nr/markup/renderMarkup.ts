@@ -3,6 +3,7 @@ import { pointToFractions } from '../layout/figures';
 import { joinLines, pageMargins } from '../layout/paragraphs';
 import { isWholly, joinSpans, plain, sliceSpans, type Span } from '../layout/spans';
 import { gatherAlignedTables } from '../tables/alignedTable';
+import { mendHyphenatedWords } from '../tables/hyphenatedWords';
 import { joinTables } from '../tables/joinTables';
 import { splitStackedRows } from '../tables/stackedRows';
 import { assignAnchors } from './anchors';
@@ -20,6 +21,7 @@ export function renderMarkup({ number, titleLines, notes, history, body }: Heade
       block.kind === 'table' ? splitStackedRows(block) : block,
     ),
   );
+  mendHyphenatedWords(blocks);
   const marginOf = pageMargins(blocks);
   const title = titleLines.map(({ spans }) => spans);
   return [

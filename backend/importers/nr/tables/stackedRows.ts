@@ -67,14 +67,27 @@ function splitCells(cells: Cell[]): Split | null {
   return endTogether ? splitByLevel(stacks, cells) : splitInOrder(stacks);
 }
 
+/** Two lines could be one value that wraps, so they count as a list only if both are bare numbers. */
+function splitPairs(cells: Cell[]): Split | null {
+  const isPair = ({ content }: Cell) =>
+    content.length === 2 &&
+    content.every((block) => isLine(block) && /^\P{L}*\d$/u.test(block.text));
+  return cells.length > 1 && cells.every(isPair)
+    ? new Map(cells.map((cell) => [cell, cell.content.map((line) => [line])]))
+    : null;
+}
+
 /**
  * Some tables are one tall row whose cells list their values side by side (85 dB beside 8 hours).
  * On a narrow screen those would slip out of line, so each level becomes a row.
  */
 export function splitStackedRows(table: Table): Table {
+  let followsLists = false;
   const slots = table.slots.flatMap((row, index) => {
     const neighbours = [...(table.slots[index - 1] ?? []), ...(table.slots[index + 1] ?? [])];
-    const split = splitCells(cellsOf(row).filter((cell) => !neighbours.includes(cell)));
+    const cells = cellsOf(row).filter((cell) => !neighbours.includes(cell));
+    const split = splitCells(cells) ?? (followsLists ? splitPairs(cells) : null);
+    followsLists = split !== null;
     if (!split) return [row];
     const [newRows = []] = split.values();
     return newRows.map((_, at) => {

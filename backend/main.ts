@@ -16,6 +16,8 @@ async function serve() {
   await server.listen({ port: settings.PORT, host: settings.HOST });
 
   await new Promise((stop) => process.on('SIGTERM', stop).on('SIGINT', stop));
+  // A proxy keeps its connection after the last answer, which would hold the stop up for 72 s.
+  setInterval(() => server.server.closeIdleConnections(), 100).unref();
   await server.close();
   await db.$client.end();
 }

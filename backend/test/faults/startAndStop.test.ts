@@ -1,5 +1,5 @@
-import { request } from 'node:http';
 import { once } from 'node:events';
+import { Agent, request } from 'node:http';
 import pg from 'pg';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { startServerProcess } from '../support/processes';
@@ -63,6 +63,8 @@ test('SIGTERM lets a request under way finish, and every log line is JSON', asyn
   const server = await startServerProcess(database.url);
   const slowLogin = request(`${server.url}/admin/api/login`, {
     method: 'POST',
+    // Like a proxy, it never hangs up, so the server has to.
+    agent: new Agent({ keepAlive: true }),
     headers: { 'content-type': 'application/json', expect: '100-continue' },
   });
   await once(slowLogin, 'continue');

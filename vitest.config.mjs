@@ -5,6 +5,10 @@ export default defineConfig({
     include: ['{domain,ui,backend}/test/**/*.test.ts'],
     // Importers start child processes, which inherit this loader to run TypeScript source.
     execArgv: ['--import', 'tsx'],
+    // Loading the server takes longer than most files' tests, so a worker does it once.
+    isolate: false,
+    // Keeps two cores busy while some wait for PostgreSQL, and stays within its 100 connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
-import {
-  administer,
-  createDatabaseIfMissing,
-  devDatabaseUrl,
-} from '../../../dev/server/devDatabase';
+import { administer, devDatabaseUrl } from '../../../dev/server/devDatabase';
 
 async function restore(url, dump) {
   const client = new pg.Client(url);
@@ -12,12 +8,16 @@ async function restore(url, dump) {
   await client.query(dump).finally(() => client.end());
 }
 
-/** A database of the test's own, empty or restored from SQL, on the server that DATABASE_URL names. */
-export async function createTestDatabase(dump = '') {
+/**
+ * A database of the test's own, on the server that DATABASE_URL names: empty, restored from the SQL
+ * in `dump`, or a copy of the database named `template`.
+ */
+export async function createTestDatabase({ dump = '', template = '' } = {}) {
+  const name = `prumo_test_${randomUUID().replaceAll('-', '')}`;
   const address = new URL(devDatabaseUrl());
-  address.pathname = `/prumo_test_${randomUUID().replaceAll('-', '')}`;
+  address.pathname = `/${name}`;
   const url = address.href;
-  await createDatabaseIfMissing(url);
+  await administer(url, () => `create database ${name} template ${template || 'default'}`);
   if (dump) await restore(url, dump);
-  return { url, drop: () => administer(url, (name) => `drop database ${name} with (force)`) };
+  return { name, url, drop: () => administer(url, () => `drop database ${name} with (force)`) };
 }

@@ -1,9 +1,10 @@
+import bcrypt from 'bcryptjs';
 import { TEST_LOGIN } from '../../../dev/server/testLogin';
 import { createReplyCache } from '../../controllers/replyCache';
 import { openDatabase } from '../../data/database';
+import { editors } from '../../data/tables/editors';
 import { buildServer } from '../../server';
 import { loadContent } from '../../services/content/loadContent';
-import { saveEditor } from '../../services/editors';
 import { parseSettings } from '../../settings';
 import { createTestDatabase } from './testDatabase';
 
@@ -41,8 +42,9 @@ export async function startTestServer({
   environment = {},
   adminFolder = '',
   dump = '',
+  template = '',
 } = {}) {
-  const database = await createTestDatabase(dump);
+  const database = await createTestDatabase({ dump, template });
   const settings = parseSettings({
     DATABASE_URL: database.url,
     LOG_LEVEL: 'error',
@@ -55,7 +57,12 @@ export async function startTestServer({
   if (content) await loadContent(context);
 
   async function signIn() {
-    await saveEditor(context, TEST_LOGIN);
+    // bcrypt's lowest cost, which saves every test half a second.
+    const passwordHash = await bcrypt.hash(TEST_LOGIN.password, 4);
+    await context.db
+      .insert(editors)
+      .values({ login: TEST_LOGIN.login, passwordHash })
+      .onConflictDoNothing();
     const { cookies } = await app.inject({
       method: 'POST',
       url: '/admin/api/login',

@@ -1,10 +1,10 @@
 import { expect } from 'vitest';
-import { TEST_LOGIN } from '../../dev/server/testLogin';
-import { editors } from '../data/tables/editors';
-import { saveEditor } from '../services/editors';
-import { test } from './support/apiTest';
-import { queueBehindLock } from './support/locks';
-import { manage } from './support/processes';
+import { TEST_LOGIN } from '../../../dev/server/testLogin';
+import { editors } from '../../data/tables/editors';
+import { saveEditor } from '../../services/editors';
+import { test } from '../support/apiTest';
+import { queueBehindLock } from '../support/locks';
+import { manage } from '../support/processes';
 
 const logIn = (server, credentials = TEST_LOGIN, headers = {}) =>
   server.post('/admin/api/login', credentials, headers);

@@ -5,11 +5,11 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { eq } from 'drizzle-orm';
 import { expect, onTestFinished } from 'vitest';
-import { nrs, nrTexts } from '../data/tables/nrs';
-import { test as onEmptyDatabase } from './support/apiTest';
-import { makeNrPdf } from './support/nrPdf';
-import { test } from './support/nrTest';
-import { manage } from './support/processes';
+import { nrs, nrTexts } from '../../data/tables/nrs';
+import { test as onEmptyDatabase } from '../support/apiTest';
+import { makeNrPdf } from '../support/nrPdf';
+import { test } from '../support/nrTest';
+import { manage } from '../support/processes';
 
 async function importNrs(server, ...args) {
   const { code, output } = await manage(server.databaseUrl, ['import-nrs', ...args]);

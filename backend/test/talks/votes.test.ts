@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test as plainTest } from 'vitest';
-import { test } from './support/apiTest';
-import { addPoll, addVotes, countsOf, vote } from './support/polls';
-import { startTestServer } from './support/testServer';
+import { test } from '../support/apiTest';
+import { addPoll, addVotes, countsOf, vote } from '../support/polls';
+import { startTestServer } from '../support/testServer';
 
 const current = async (server) => (await server.get('/polls/current')).body;
 

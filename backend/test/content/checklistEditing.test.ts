@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { findChecklistTasks } from '../services/checklists';
-import { queueBehindLock } from './support/locks';
-import { test } from './support/nrTest';
-import { correctNrText, nrItem, publishNrText } from './support/nrTexts';
+import { findChecklistTasks } from '../../services/checklists';
+import { queueBehindLock } from '../support/locks';
+import { test } from '../support/nrTest';
+import { correctNrText, nrItem, publishNrText } from '../support/nrTexts';
 
 const checklistOf = (...questions) => ({
   nrId: 'NR-35',

@@ -1,8 +1,8 @@
 import { expect, vi } from 'vitest';
-import { createReplyCache } from '../controllers/replyCache';
-import { terms } from '../data/tables/study';
-import { tableStamp } from '../data/tableStamp';
-import { test } from './support/apiTest';
+import { createReplyCache } from '../../controllers/replyCache';
+import { terms } from '../../data/tables/study';
+import { tableStamp } from '../../data/tableStamp';
+import { test } from '../support/apiTest';
 
 const SOON = { timeout: 10_000 };
 

@@ -3,8 +3,8 @@ import { RESOURCE_NAMES } from '@prumo/domain/dtos/resources';
 import { foldText } from '@prumo/domain/rules/text';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { test } from './support/apiTest';
-import { publishRecord, SAMPLE_RECORDS, servedRecords } from './support/records';
+import { test } from '../support/apiTest';
+import { publishRecord, SAMPLE_RECORDS, servedRecords } from '../support/records';
 
 async function findTerms(editor, query) {
   const { body } = await editor.get(`/terms?${new URLSearchParams(query)}`);

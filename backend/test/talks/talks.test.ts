@@ -1,8 +1,8 @@
 import { expect } from 'vitest';
-import { addTalkSamples } from '../../dev/server/samples/talkSamples';
-import { listTalks } from '../services/talks/talks';
-import { test } from './support/apiTest';
-import { addPoll, playWeek, vote } from './support/polls';
+import { addTalkSamples } from '../../../dev/server/samples/talkSamples';
+import { listTalks } from '../../services/talks/talks';
+import { test } from '../support/apiTest';
+import { addPoll, playWeek, vote } from '../support/polls';
 
 const BOOKING = {
   speaker: 'Palestrante de exemplo',

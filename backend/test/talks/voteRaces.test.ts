@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
-import { votes } from '../data/tables/talks';
-import { createBallotBox } from '../services/talks/ballotBox';
-import { currentPoll } from '../services/talks/polls';
-import { test } from './support/apiTest';
-import { queueBehindLock } from './support/locks';
-import { addPoll, countsOf, vote } from './support/polls';
-import { startServerProcess } from './support/processes';
-import { TEST_TIME } from './support/testServer';
+import { votes } from '../../data/tables/talks';
+import { createBallotBox } from '../../services/talks/ballotBox';
+import { currentPoll } from '../../services/talks/polls';
+import { test } from '../support/apiTest';
+import { queueBehindLock } from '../support/locks';
+import { addPoll, countsOf, vote } from '../support/polls';
+import { startServerProcess } from '../support/processes';
+import { TEST_TIME } from '../support/testServer';
 
 const inLockOrder = (server, actions) =>
   queueBehindLock(server, 'select from polls for update', actions);

@@ -1,9 +1,9 @@
 import { applyCorrections, splitNrParts } from '@prumo/domain/rules/nrParts';
 import fc from 'fast-check';
 import { expect } from 'vitest';
-import { carryCorrections } from '../services/nrs/corrections';
-import { test } from './support/nrTest';
-import { correctNrText, nrItem, publishNrText } from './support/nrTexts';
+import { carryCorrections } from '../../services/nrs/corrections';
+import { test } from '../support/nrTest';
+import { correctNrText, nrItem, publishNrText } from '../support/nrTexts';
 
 /** Items 35.1.1, 35.1.2 and so on. A null leaves its number out. */
 const textOf = (...wordings) =>

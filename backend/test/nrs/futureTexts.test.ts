@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
-import { getNr } from '../services/nrs/catalogue';
-import { test } from './support/nrTest';
-import { correctNrText, nrItem, publishNrText } from './support/nrTexts';
+import { getNr } from '../../services/nrs/catalogue';
+import { test } from '../support/nrTest';
+import { correctNrText, nrItem, publishNrText } from '../support/nrTexts';
 
 const textOf = (first, second) => nrItem('10.1.1', first) + nrItem('10.1.2', second);
 const [IN_FORCE, FUTURE] = [textOf('Eror.', 'Hoje.'), textOf('Eror.', 'Amanhã.')];

@@ -1,8 +1,8 @@
 import { addDays } from '@prumo/domain/rules/dates';
 import { expect } from 'vitest';
-import { test } from './support/apiTest';
-import { startServerProcess } from './support/processes';
-import { publishRecord, servedRecords } from './support/records';
+import { test } from '../support/apiTest';
+import { startServerProcess } from '../support/processes';
+import { publishRecord, servedRecords } from '../support/records';
 
 const served = async (server, resource, field) =>
   (await servedRecords(server, resource)).map((record) => record[field]);

@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { test } from './support/apiTest';
-import { addPoll, addVotes, playWeek, vote } from './support/polls';
+import { test } from '../support/apiTest';
+import { addPoll, addVotes, playWeek, vote } from '../support/polls';
 
 const rename = (poll, index, theme) => ({
   ...poll,

@@ -1,8 +1,8 @@
 import { get } from 'node:http';
 import { gunzipSync } from 'node:zlib';
 import { expect } from 'vitest';
-import { correctNrText, nrItem, publishNrText } from './support/nrTexts';
-import { test } from './support/nrTest';
+import { correctNrText, nrItem, publishNrText } from '../support/nrTexts';
+import { test } from '../support/nrTest';
 
 const textOf = (number, wording = 'Texto de exemplo.') =>
   `<h1>NR ${number}</h1>\n${nrItem(`${number}.1.1`, wording)}`;

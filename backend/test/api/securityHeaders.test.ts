@@ -1,5 +1,5 @@
 import { expect } from 'vitest';
-import { test } from './support/apiTest';
+import { test } from '../support/apiTest';
 
 test('every reply has security headers, and only a page may load anything', async ({ server }) => {
   const policies = {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished } from 'vitest';
-import { test } from './support/apiTest';
-import { startServerProcess } from './support/processes';
+import { test } from '../support/apiTest';
+import { startServerProcess } from '../support/processes';
 
 const installationId = randomUUID();
 

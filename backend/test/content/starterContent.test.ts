@@ -1,12 +1,12 @@
 import { addDays } from '@prumo/domain/rules/dates';
 import { expect } from 'vitest';
-import { addFieldworkSamples } from '../../dev/server/samples/fieldworkSamples';
-import { addStudySamples } from '../../dev/server/samples/studySamples';
-import { loadContent } from '../services/content/loadContent';
-import { listPublished } from '../services/resources/readRecords';
-import { test } from './support/apiTest';
-import { manage } from './support/processes';
-import { publishRecord, servedRecords } from './support/records';
+import { addFieldworkSamples } from '../../../dev/server/samples/fieldworkSamples';
+import { addStudySamples } from '../../../dev/server/samples/studySamples';
+import { loadContent } from '../../services/content/loadContent';
+import { listPublished } from '../../services/resources/readRecords';
+import { test } from '../support/apiTest';
+import { manage } from '../support/processes';
+import { publishRecord, servedRecords } from '../support/records';
 
 const GOOD_FRIDAYS = [
   '2024-03-29',

@@ -1,10 +1,10 @@
 import { expect } from 'vitest';
-import { addNrSamples } from '../../dev/server/samples/nrSamples';
-import { checklistContent } from '../services/content/checklistContent';
-import { loadContent } from '../services/content/loadContent';
-import { makeNrPdf, makePdf, pageBreak } from './support/nrPdf';
-import { test } from './support/nrTest';
-import { nrItem, publishNrText } from './support/nrTexts';
+import { addNrSamples } from '../../../dev/server/samples/nrSamples';
+import { checklistContent } from '../../services/content/checklistContent';
+import { loadContent } from '../../services/content/loadContent';
+import { makeNrPdf, makePdf, pageBreak } from '../support/nrPdf';
+import { test } from '../support/nrTest';
+import { nrItem, publishNrText } from '../support/nrTexts';
 
 const PORTARIA_2026 = [['Portaria MTE nº 1.259, de 15 de julho de 2026', '16/07/26']];
 const BODY = ['35.1 **Objetivo**', '35.1.1 Veja a Lei nº 1.', '35.1.2 Segundo exemplo.'];

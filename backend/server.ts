@@ -43,7 +43,7 @@ export async function buildServer(parts: ServerParts) {
     await app.register(cors, {
       origin: otherOrigins,
       credentials: true,
-      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      methods: ['GET', 'POST', 'PUT', 'DELETE'],
       exposedHeaders: ['etag'],
     });
   }

@@ -3,7 +3,7 @@ import type { Context } from '../services/context';
 import type { Settings } from '../settings';
 import type { ReplyCache } from './replyCache';
 
-export interface ControllerOptions {
+interface ControllerOptions {
   context: Context;
   settings: Settings;
   cache: ReplyCache;

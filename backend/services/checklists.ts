@@ -12,7 +12,7 @@ import { desc, eq } from 'drizzle-orm';
 import { checklists } from '../data/tables/checklists';
 import { nrs } from '../data/tables/nrs';
 import type { Context } from './context';
-import { inTurn } from './nrs/texts';
+import { withNrsLocked } from './nrs/texts';
 import { withLock } from './withLock';
 
 const naturalOrder = new Intl.Collator('pt-BR', { numeric: true });
@@ -92,7 +92,7 @@ export const deleteChecklist = (context: Context, id: string, version: number) =
   });
 
 export async function summarizeChecklists(context: Context): Promise<ChecklistSummary[]> {
-  const changes = await inTurn(context, ({ db }) =>
+  const changes = await withNrsLocked(context, ({ db }) =>
     db.select({ id: nrs.id, at: nrs.changedAt }).from(nrs),
   );
   return (await listChecklists(context)).map(({ items, publishedAt, ...checklist }) => {

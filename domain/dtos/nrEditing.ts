@@ -32,7 +32,7 @@ export const nrEditSchema = z
   });
 
 /** A text as the editor opens it, from a file or already published. */
-export const nrDraftSchema = z.object({
+const nrDraftSchema = z.object({
   nrId,
   stage: nrStageSchema,
   official: z.boolean(),

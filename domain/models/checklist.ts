@@ -23,7 +23,7 @@ export const checklistInputSchema = z.object({
     .max(MAX_CHECKLIST_ITEMS, `Use no máximo ${MAX_CHECKLIST_ITEMS} itens.`),
 });
 
-export const checklistItemSchema = checklistItemInputSchema.extend({
+const checklistItemSchema = checklistItemInputSchema.extend({
   id: uuid,
   checklistId: uuid,
   order: z.int(),

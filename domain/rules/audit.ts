@@ -49,7 +49,7 @@ export const hasBadDueDate = (remark: Remark | undefined) =>
   Boolean(remark?.dueDate) && !isoDate.safeParse(remark?.dueDate).success;
 
 /** Whether the item keeps the audit from finishing: it has no answer, or a half-typed due date. */
-export function isGap({ answers, remarks }: Audit, index: number): boolean {
+function isGap({ answers, remarks }: Audit, index: number): boolean {
   return answers[index] === null || (answers[index] === 'no' && hasBadDueDate(remarks[index]));
 }
 

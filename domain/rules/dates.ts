@@ -14,7 +14,7 @@ const WEEKDAYS = [
   'sexta-feira',
   'sábado',
 ];
-const MONTHS = [
+export const MONTH_NAMES = [
   'janeiro',
   'fevereiro',
   'março',
@@ -88,10 +88,13 @@ export const weekdayOf = (day: string) => new Date(day).getUTCDay();
 export const weekdayName = (day: string) => WEEKDAYS[weekdayOf(day)] ?? '';
 
 /** Takes a month or a day. */
-export const monthName = (month: string) => MONTHS[Number(month.slice(5, 7)) - 1] ?? '';
+export const monthName = (month: string) => MONTH_NAMES[Number(month.slice(5, 7)) - 1] ?? '';
 
 /** dd/MM/yyyy. */
 export const formatDay = (day: string) => day.split('-').reverse().join('/');
+
+/** dd/MM. */
+export const formatShortDay = (day: string) => formatDay(day).slice(0, 5);
 
 /** The day that d/M/yyyy names, or null when there is no such day. */
 export function parseDay(text: string): string | null {

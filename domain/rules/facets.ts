@@ -1,6 +1,6 @@
 import { foldText } from './text';
 
-export interface Facet<Item> {
+interface Facet<Item> {
   /** The same for every spelling of the label: "CESGRANRIO" and "Cesgranrio" are one board. */
   value: string;
   label: string;

@@ -1,13 +1,10 @@
 import type { Poll, PollOption } from '../models/poll';
-import { formatDay } from './dates';
+import { formatShortDay } from './dates';
 import { wholePercent } from './percent';
 import { sundayOf } from './pollCalendar';
 import { countOf } from './text';
 
 type Counted = Pick<PollOption, 'votes'>;
-
-/** dd/MM. */
-export const formatShortDay = (day: string) => formatDay(day).slice(0, 5);
 
 /** "04/01 a 10/01". */
 export const weekLabel = (weekStart: string) =>

@@ -6,6 +6,7 @@ import {
   type Remark,
 } from '../models/audit';
 import { tally, type Tally } from './audit';
+import { groupBy } from './groupBy';
 import { withoutAccents } from './text';
 
 /** An item with what the auditor recorded for it. */
@@ -36,10 +37,11 @@ export interface Report {
 }
 
 function sectionsOf(lines: ReportLine[]): ReportSection[] {
-  return [...new Set(lines.map(({ section }) => section))].map((title) => {
-    const own = lines.filter(({ section }) => section === title);
-    return { title, lines: own, totals: tally(own.map(({ answer }) => answer)) };
-  });
+  return [...groupBy(lines, ({ section }) => section)].map(([title, own]) => ({
+    title,
+    lines: own,
+    totals: tally(own.map(({ answer }) => answer)),
+  }));
 }
 
 const trimmed = (remark: Remark): Remark => ({

@@ -6,14 +6,15 @@ import {
   brasiliaTimeOf,
   dayOf,
   formatDay,
+  formatShortDay,
   monthName,
   monthOf,
   timeOf,
   weekdayName,
 } from './dates';
 import { sundayOf } from './pollCalendar';
-import { formatShortDay, votesLabel } from './pollWording';
-import { countOf, formatNumber } from './text';
+import { votesLabel } from './pollWording';
+import { countOf, formatNumber, listOf } from './text';
 
 export const TALK_STATUS_LABELS: Record<TalkStatus, string> = {
   unscheduled: 'Tema definido, data em breve',
@@ -44,10 +45,6 @@ export function localTimeLabel(startsAt: string): string | null {
   const otherDay = day === brasiliaDayOf(start) ? '' : ` de ${formatShortDay(day)}`;
   return `${hourLabel(timeOf(start))}${otherDay} no horário local`;
 }
-
-/** "a, b e c". */
-const listOf = (items: string[]) =>
-  [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' e ');
 
 const namesOf = (standings: Standing[]) => listOf(standings.map(({ theme }) => `“${theme}”`));
 

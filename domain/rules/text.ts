@@ -9,6 +9,10 @@ export const foldText = (text: string) =>
 export const countOf = (count: number, one: string, many: string) =>
   `${formatNumber(count)} ${count === 1 ? one : many}`;
 
+/** "a, b e c". */
+export const listOf = (items: string[]) =>
+  [items.slice(0, -1).join(', '), ...items.slice(-1)].filter(Boolean).join(' e ');
+
 let numberFormat: Intl.NumberFormat | undefined;
 
 export const formatNumber = (value: number) =>

@@ -1,6 +1,5 @@
-import { addMonths, monthName } from '@prumo/domain/rules/dates';
+import { addMonths, formatShortDay, monthName } from '@prumo/domain/rules/dates';
 import { lastSundayOf, monthsLeftToEditor, raceMonthAt } from '@prumo/domain/rules/pollCalendar';
-import { formatShortDay } from '@prumo/domain/rules/pollWording';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';

@@ -1,11 +1,9 @@
-import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
 import {
   checklistEditSchema,
   checklistInputSchema,
   checklistSchema,
   checklistSummarySchema,
 } from '@prumo/domain/models/checklist';
-import { uuid } from '@prumo/domain/models/fields';
 import { z } from 'zod';
 import {
   deleteChecklist,
@@ -15,13 +13,12 @@ import {
   summarizeChecklists,
 } from '../../services/checklists';
 import type { Controller } from '../controller';
+import { idParamsSchema, revisionQuerySchema } from './addressSchemas';
 
 /** Fits the longest checklist that the schema takes. */
 const BODY_LIMIT = 3 * 1024 * 1024;
 
 export const adminChecklistsController: Controller = async (app, { context }) => {
-  const params = z.object({ id: uuid });
-
   app.get(
     '/checklists',
     { schema: { summary: 'The checklists', response: { 200: z.array(checklistSummarySchema) } } },
@@ -30,7 +27,13 @@ export const adminChecklistsController: Controller = async (app, { context }) =>
 
   app.get(
     '/checklists/:id',
-    { schema: { summary: 'A checklist', params, response: { 200: checklistSchema } } },
+    {
+      schema: {
+        summary: 'A checklist',
+        params: idParamsSchema,
+        response: { 200: checklistSchema },
+      },
+    },
     (request) => getChecklist(context, request.params.id),
   );
 
@@ -53,7 +56,7 @@ export const adminChecklistsController: Controller = async (app, { context }) =>
       bodyLimit: BODY_LIMIT,
       schema: {
         summary: 'Publish the next version of a checklist',
-        params,
+        params: idParamsSchema,
         body: checklistEditSchema,
         response: { 200: checklistSchema },
       },
@@ -66,7 +69,7 @@ export const adminChecklistsController: Controller = async (app, { context }) =>
     {
       schema: {
         summary: 'Delete a checklist, given its newest version',
-        params,
+        params: idParamsSchema,
         querystring: revisionQuerySchema,
       },
     },

@@ -6,14 +6,14 @@ import {
   nrTextsSchema,
   nrUploadSchema,
 } from '@prumo/domain/dtos/nrEditing';
-import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
-import { nrId, uuid } from '@prumo/domain/models/fields';
+import { nrId } from '@prumo/domain/models/fields';
 import { nrEntrySchema } from '@prumo/domain/models/nr';
 import { z } from 'zod';
 import { listNrEntries } from '../../services/nrs/catalogue';
 import { cancelWaitingText, editNrText, getNrTexts } from '../../services/nrs/editing';
 import { publishUpload, uploadNrFile } from '../../services/nrs/publishing';
 import type { Controller } from '../controller';
+import { idParamsSchema, revisionQuerySchema } from './addressSchemas';
 import { receiveFile } from './receiveFile';
 
 export const adminNrsController: Controller = async (app, { context }) => {
@@ -79,7 +79,7 @@ export const adminNrsController: Controller = async (app, { context }) => {
     {
       schema: {
         summary: 'Publish an uploaded PDF',
-        params: z.object({ id: uuid }),
+        params: idParamsSchema,
         body: nrEditSchema,
       },
     },

@@ -4,14 +4,12 @@ import {
   pollEditSchema,
   themeSchema,
 } from '@prumo/domain/dtos/pollPlan';
-import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
-import { isoDate, uuid } from '@prumo/domain/models/fields';
+import { isoDate } from '@prumo/domain/models/fields';
 import { z } from 'zod';
 import { createPoll, deletePoll, editPoll, listPolls } from '../../services/talks/pollPlanning';
 import { listThemes } from '../../services/talks/themes';
 import type { Controller } from '../controller';
-
-const params = z.object({ id: uuid });
+import { idParamsSchema, revisionQuerySchema } from './addressSchemas';
 
 export const adminPollsController: Controller = async (app, { context }) => {
   app.get(
@@ -49,7 +47,7 @@ export const adminPollsController: Controller = async (app, { context }) => {
     {
       schema: {
         summary: 'Change a poll’s options, or only their wording once it has a vote',
-        params,
+        params: idParamsSchema,
         body: pollEditSchema,
         response: { 200: editorPollSchema },
       },
@@ -62,7 +60,7 @@ export const adminPollsController: Controller = async (app, { context }) => {
     {
       schema: {
         summary: 'Delete a poll that has no votes',
-        params,
+        params: idParamsSchema,
         querystring: revisionQuerySchema,
       },
     },

@@ -6,7 +6,6 @@ import {
   RESOURCE_INPUTS,
   RESOURCE_NAMES,
 } from '@prumo/domain/dtos/resources';
-import { revisionQuerySchema } from '@prumo/domain/dtos/revision';
 import { z } from 'zod';
 import { readRecord, searchRecords } from '../../services/resources/readRecords';
 import {
@@ -16,11 +15,11 @@ import {
   updateRecord,
 } from '../../services/resources/writeRecords';
 import type { Controller } from '../controller';
+import { idParamsSchema, revisionQuerySchema } from './addressSchemas';
 
 // Holds the largest valid course: 100 lessons of 20,000 characters, at 3 bytes each.
 const RECORD_BYTES = 8 * 1024 * 1024;
 
-const params = recordStateSchema.pick({ id: true });
 const newState = z.object({ published: z.boolean().default(false) });
 const changedState = recordStateSchema.omit({ id: true });
 
@@ -43,7 +42,13 @@ export const adminResourcesController: Controller = async (app, { context }) => 
 
     app.get(
       `/${name}/:id`,
-      { schema: { summary: `One of the ${name}`, params, response: { 200: record } } },
+      {
+        schema: {
+          summary: `One of the ${name}`,
+          params: idParamsSchema,
+          response: { 200: record },
+        },
+      },
       ({ params: { id } }) => readRecord(context, name, id),
     );
 
@@ -69,7 +74,7 @@ export const adminResourcesController: Controller = async (app, { context }) => 
         bodyLimit: RECORD_BYTES,
         schema: {
           summary: `Change one of the ${name}, unless its revision has moved on`,
-          params,
+          params: idParamsSchema,
           body: z.intersection(input, changedState),
           response: { 200: record },
         },
@@ -94,7 +99,11 @@ export const adminResourcesController: Controller = async (app, { context }) => 
     app.delete(
       `/${name}/:id`,
       {
-        schema: { summary: `Delete one of the ${name}`, params, querystring: revisionQuerySchema },
+        schema: {
+          summary: `Delete one of the ${name}`,
+          params: idParamsSchema,
+          querystring: revisionQuerySchema,
+        },
       },
       async ({ params: { id }, query }, reply) => {
         await deleteRecord(context, name, id, query.revision);

@@ -1,8 +1,9 @@
 import { editorTalkSchema, newTalkSchema, talkEditSchema } from '@prumo/domain/dtos/talkBooking';
-import { isoMonth, uuid } from '@prumo/domain/models/fields';
+import { isoMonth } from '@prumo/domain/models/fields';
 import { z } from 'zod';
 import { chooseTalk, editTalk, listTalks } from '../../services/talks/talks';
 import type { Controller } from '../controller';
+import { idParamsSchema } from './addressSchemas';
 
 export const adminTalksController: Controller = async (app, { context }) => {
   app.get(
@@ -34,7 +35,7 @@ export const adminTalksController: Controller = async (app, { context }) => {
     {
       schema: {
         summary: 'Book a talk, or add its recording',
-        params: z.object({ id: uuid }),
+        params: idParamsSchema,
         body: talkEditSchema,
         response: { 200: editorTalkSchema },
       },

@@ -4,7 +4,7 @@ import { findCaTasks } from '../../services/ca/records';
 import { findChecklistTasks } from '../../services/checklists';
 import { findNrTasks } from '../../services/nrs/tasks';
 import { findDailyTalkTasks } from '../../services/resources/dailyTalks';
-import { findPollTasks, findTalkTasks } from '../../services/talks/talkTasks';
+import { findPollTasks, findTalkTasks } from '../../services/talks/tasks';
 import type { Controller } from '../controller';
 
 const TASK_FINDERS = [

@@ -3,7 +3,7 @@ import { readWording } from './markup/readWording';
 const LONGEST_SUMMARY = 500;
 
 /** References such as "35.4.5", "Anexo II 3.1" or "Glossário", in the order of the text. */
-export interface MarkupChange {
+interface MarkupChange {
   added: string[];
   changed: string[];
   removed: string[];

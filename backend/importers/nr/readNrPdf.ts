@@ -8,8 +8,6 @@ import { renderMarkup } from './markup/renderMarkup';
 import { type Box, heightOf, widthOf } from './pdf/geometry';
 import { type Page, readPages } from './pdf/readPages';
 
-export { NR_PDF_MAX_BYTES };
-
 /** A picture that covers this share of a page is a scan of it. */
 const SCAN_COVERAGE = 0.85;
 

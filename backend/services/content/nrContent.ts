@@ -3,7 +3,7 @@ import { escapeHtml } from '@prumo/domain/rules/html';
 import { z } from 'zod';
 import { nrs } from '../../data/tables/nrs';
 import type { Context } from '../context';
-import { findStoredNr, inTurn, nextVersion, storeText, updateNr } from '../nrs/texts';
+import { findStoredNr, nextVersion, storeText, updateNr, withNrsLocked } from '../nrs/texts';
 import type { ContentKind } from './contentKind';
 
 const recordSchema = z.object({
@@ -31,17 +31,17 @@ function outlineMarkup({ number, title, outline }: CatalogueRecord) {
   ].join('\n');
 }
 
-async function addToCatalogue(turn: Context, record: CatalogueRecord) {
+async function addToCatalogue(locked: Context, record: CatalogueRecord) {
   const { number, title, revoked, portaria, updatedAt, pageUrl } = record;
   const id = `NR-${number}`;
   const cataloguePdf = { url: record.pdfUrl, publishedOn: record.pdfPublishedOn ?? updatedAt };
   const facts = { pageUrl, cataloguePdf, catalogueDate: updatedAt, version: nextVersion };
 
-  const uploaded = await findStoredNr(turn, id);
-  if (uploaded) return updateNr(turn, id, { ...facts, revoked: revoked || uploaded.revoked });
+  const uploaded = await findStoredNr(locked, id);
+  if (uploaded) return updateNr(locked, id, { ...facts, revoked: revoked || uploaded.revoked });
 
-  await turn.db.insert(nrs).values({ ...facts, id, number, revoked, updatedAt });
-  return storeText(turn, id, 'current', {
+  await locked.db.insert(nrs).values({ ...facts, id, number, revoked, updatedAt });
+  return storeText(locked, id, 'current', {
     title,
     officialTitle: null,
     portaria,
@@ -57,7 +57,8 @@ async function addToCatalogue(turn: Context, record: CatalogueRecord) {
 export const nrContent: ContentKind = {
   folder: 'nrs',
   store: (context, records) =>
-    inTurn(context, async (turn) => {
-      for (const record of z.array(recordSchema).parse(records)) await addToCatalogue(turn, record);
+    withNrsLocked(context, async (locked) => {
+      for (const record of z.array(recordSchema).parse(records))
+        await addToCatalogue(locked, record);
     }),
 };

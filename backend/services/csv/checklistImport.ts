@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ChecklistCsvOptions, CsvOutcome, CsvPreview } from '@prumo/domain/dtos/csvImport';
 import { Refusal } from '@prumo/domain/dtos/errors';
 import { MAX_CHECKLIST_ITEMS } from '@prumo/domain/models/checklist';
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import { foldText, formatNumber } from '@prumo/domain/rules/text';
 import { fingerprintOf, planImport, refuseProblems } from '../../importers/csv/planImport';
 import {
@@ -31,14 +32,9 @@ async function findTarget(
 
 /** Keeps each section in one piece and under one spelling, in the order of first mention. */
 function bySection(items: ItemInput[]) {
-  const sections = new Map<string, ItemInput[]>();
   const spell = firstSpelling();
-  for (const item of items) {
-    const section = spell(item.section);
-    if (!sections.has(section)) sections.set(section, []);
-    sections.get(section)?.push({ ...item, section });
-  }
-  return [...sections.values()].flat();
+  const respelled = items.map((item) => ({ ...item, section: spell(item.section) }));
+  return [...groupBy(respelled, ({ section }) => section).values()].flat();
 }
 
 function refuseTooMany({ length }: ItemInput[]) {

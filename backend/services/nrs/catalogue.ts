@@ -5,7 +5,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { nrs, nrTexts } from '../../data/tables/nrs';
 import type { Context } from '../context';
-import { inTurn } from './texts';
+import { withNrsLocked } from './texts';
 
 const waiting = alias(nrTexts, 'waiting');
 
@@ -39,7 +39,7 @@ async function readNrs(context: Context, bodyMarkup: SQL<string>, filter?: SQL):
   const found = await selectNrs(context, bodyMarkup, filter);
   const today = brasiliaDayOf(context.clock());
   return found.some(({ nextTextOn }) => nextTextOn && nextTextOn <= today)
-    ? inTurn(context, (turn) => selectNrs(turn, bodyMarkup, filter))
+    ? withNrsLocked(context, (locked) => selectNrs(locked, bodyMarkup, filter))
     : found;
 }
 

@@ -8,13 +8,13 @@ import { carryCorrections, cleanCorrections, labelOf } from './corrections';
 import {
   dropWaitingText,
   findStoredNr,
-  inTurn,
   isOfficial,
   type NrText,
   putInForce,
   type StoredNr,
   storeText,
   updateNr,
+  withNrsLocked,
 } from './texts';
 
 /** An NR that is not stored yet has revision 0. */
@@ -43,7 +43,7 @@ export function draftOf(nrId: string, stage: NrStage, text: NrText, nr?: StoredN
 }
 
 export async function getNrTexts(context: Context, id: string): Promise<NrTexts> {
-  const nr = await inTurn(context, (turn) => findStoredNr(turn, id));
+  const nr = await withNrsLocked(context, (locked) => findStoredNr(locked, id));
   if (!nr) throw unknownNr();
   return {
     current: draftOf(id, 'current', { ...nr.current, summary: null }, nr),
@@ -65,8 +65,8 @@ export function decisionsOf(edit: NrEdit, { sourceMarkup, alerts }: NrDraft) {
   };
 }
 
-async function findUnedited(turn: Context, id: string, stage: NrStage, revision: number) {
-  const nr = await findStoredNr(turn, id);
+async function findUnedited(locked: Context, id: string, stage: NrStage, revision: number) {
+  const nr = await findStoredNr(locked, id);
   if (!nr) throw unknownNr();
   if (nr.revision !== revision) throw new Refusal('edit_conflict');
   const text = nr[stage];
@@ -75,38 +75,42 @@ async function findUnedited(turn: Context, id: string, stage: NrStage, revision:
 }
 
 /** New corrections to the text in force also go to the items that its successor keeps. */
-async function correctWaitingText(turn: Context, { id, current, waiting }: StoredNr, next: NrText) {
+async function correctWaitingText(
+  locked: Context,
+  { id, current, waiting }: StoredNr,
+  next: NrText,
+) {
   if (!waiting || !isOfficial(current)) return;
   const carriedFrom = (before: NrText) =>
     carryCorrections({ before, after: waiting.sourceMarkup }).corrections;
   const inherited = carriedFrom(current);
   const own = Object.entries(waiting.corrections).filter(([key, text]) => text !== inherited[key]);
   const corrections = { ...carriedFrom(next), ...Object.fromEntries(own) };
-  await storeText(turn, id, 'waiting', { ...waiting, corrections });
+  await storeText(locked, id, 'waiting', { ...waiting, corrections });
 }
 
 export function editNrText(context: Context, id: string, stage: NrStage, edit: NrEdit) {
-  return inTurn(context, async (turn) => {
-    const { nr, text } = await findUnedited(turn, id, stage, edit.revision);
+  return withNrsLocked(context, async (locked) => {
+    const { nr, text } = await findUnedited(locked, id, stage, edit.revision);
     const edited = { ...text, ...decisionsOf(edit, draftOf(id, stage, text)) };
     if (stage === 'waiting') {
-      await storeText(turn, id, stage, edited);
+      await storeText(locked, id, stage, edited);
     } else if (
       edit.revoked === nr.revoked &&
       isDeepStrictEqual(edited, { ...text, summary: null })
     ) {
       throw new Refusal('not_allowed', 'Nada mudou: o texto publicado já é este.');
     } else {
-      await putInForce(turn, nr, edited);
-      await correctWaitingText(turn, nr, edited);
+      await putInForce(locked, nr, edited);
+      await correctWaitingText(locked, nr, edited);
     }
-    await updateNr(turn, id, { revoked: edit.revoked });
+    await updateNr(locked, id, { revoked: edit.revoked });
   });
 }
 
 export function cancelWaitingText(context: Context, id: string, revision: number) {
-  return inTurn(context, async (turn) => {
-    await findUnedited(turn, id, 'waiting', revision);
-    await dropWaitingText(turn, id);
+  return withNrsLocked(context, async (locked) => {
+    await findUnedited(locked, id, 'waiting', revision);
+    await dropWaitingText(locked, id);
   });
 }

@@ -14,12 +14,12 @@ import { type Review, reviewDocument } from './review';
 import {
   dateOf,
   findStoredNr,
-  inTurn,
   nextVersion,
   type NrText,
   putInForce,
   storeText,
   updateNr,
+  withNrsLocked,
 } from './texts';
 
 const UPLOAD_LIFETIME_MS = 7 * DAY_MS;
@@ -27,7 +27,7 @@ const MINISTRY_LIST =
   'https://www.gov.br/trabalho-e-emprego/pt-br/acesso-a-informacao/participacao-social/conselhos-e-orgaos-colegiados/comissao-tripartite-partitaria-permanente/normas-regulamentadora/normas-regulamentadoras-vigentes';
 
 /** Adds an NR that the catalogue lacks. Until its text takes effect, phones get a line that says so. */
-async function addNr(turn: Context, { nrId: id, stage }: NrDraft, text: NrText) {
+async function addNr(locked: Context, { nrId: id, stage }: NrDraft, text: NrText) {
   const announcement = {
     officialTitle: null,
     effectiveOn: null,
@@ -36,29 +36,29 @@ async function addNr(turn: Context, { nrId: id, stage }: NrDraft, text: NrText) 
     summary: null,
   };
   const current = stage === 'current' ? text : { ...text, ...announcement };
-  await turn.db.insert(nrs).values({
+  await locked.db.insert(nrs).values({
     id,
     number: Number(id.replace('NR-', '')),
     version: nextVersion,
     updatedAt: dateOf(current),
     pageUrl: MINISTRY_LIST,
   });
-  await storeText(turn, id, 'current', current);
+  await storeText(locked, id, 'current', current);
 }
 
-async function publishDraft(turn: Context, draft: NrDraft, officialTitle: string, edit: NrEdit) {
+async function publishDraft(locked: Context, draft: NrDraft, officialTitle: string, edit: NrEdit) {
   const { nrId, stage, portaria, publishedOn, effectiveOn, sourceMarkup } = draft;
-  const nr = await findStoredNr(turn, nrId);
+  const nr = await findStoredNr(locked, nrId);
   if ((nr?.revision ?? 0) !== draft.edit.revision) {
     const message = `A ${nrId} mudou depois deste envio. Envie o arquivo de novo para compará-lo com o texto atual.`;
     throw new Refusal('edit_conflict', message);
   }
   const facts = { officialTitle, portaria, publishedOn, effectiveOn, sourceMarkup };
   const text = { ...facts, ...decisionsOf(edit, draft) };
-  if (!nr) await addNr(turn, draft, text);
-  if (stage === 'waiting') await storeText(turn, nrId, stage, text);
-  else if (nr) await putInForce(turn, nr, text);
-  await updateNr(turn, nrId, { revoked: edit.revoked });
+  if (!nr) await addNr(locked, draft, text);
+  if (stage === 'waiting') await storeText(locked, nrId, stage, text);
+  else if (nr) await putInForce(locked, nr, text);
+  await updateNr(locked, nrId, { revoked: edit.revoked });
 }
 
 /** Reads an editor's file and keeps it, unpublished, for `publishUpload`. */
@@ -83,12 +83,12 @@ export async function uploadNrFile(context: Context, bytes: Uint8Array): Promise
 }
 
 export function publishUpload(context: Context, id: string, edit: NrEdit) {
-  return inTurn(context, async (turn) => {
-    const [upload] = await turn.db.delete(nrUploads).where(eq(nrUploads.id, id)).returning();
+  return withNrsLocked(context, async (locked) => {
+    const [upload] = await locked.db.delete(nrUploads).where(eq(nrUploads.id, id)).returning();
     if (!upload) {
       throw new Refusal('not_found', 'Este envio já foi publicado ou expirou. Confira a NR.');
     }
-    await publishDraft(turn, upload.draft, upload.officialTitle, edit);
+    await publishDraft(locked, upload.draft, upload.officialTitle, edit);
   });
 }
 
@@ -98,14 +98,14 @@ export function publishDocument(
   document: NrDocument,
   choices: Partial<NrEdit> = {},
 ): Promise<Review> {
-  return inTurn(context, async (turn) => {
-    const review = await reviewDocument(turn, document, compareTexts);
+  return withNrsLocked(context, async (locked) => {
+    const review = await reviewDocument(locked, document, compareTexts);
     const { nrId, draft, warnings } = review;
     if (warnings.includes('replaced_before')) {
       const message = `Este texto da ${nrId} já foi substituído por outro. Para voltar a ele, envie o arquivo pelo painel.`;
       throw new Refusal('not_allowed', message);
     }
-    if (draft) await publishDraft(turn, draft, document.title, { ...draft.edit, ...choices });
+    if (draft) await publishDraft(locked, draft, document.title, { ...draft.edit, ...choices });
     return review;
   });
 }

@@ -5,7 +5,14 @@ import type { NrDocument } from '../../importers/nr/readNrPdf';
 import type { Context } from '../context';
 import type { Comparison, TextPair } from './corrections';
 import { draftOf } from './editing';
-import { findStoredNr, hashOf, inTurn, isOfficial, type NrText, type StoredNr } from './texts';
+import {
+  findStoredNr,
+  hashOf,
+  isOfficial,
+  type NrText,
+  type StoredNr,
+  withNrsLocked,
+} from './texts';
 import { readableTitle } from './titles';
 
 /** What publishing a file would do. With the same words as the last one, there is no draft. */
@@ -62,7 +69,7 @@ export async function reviewDocument(
   const { number, effectiveOn, markup, portaria } = document;
   if (number < 1) throw new Refusal('invalid_file', 'O PDF não parece ser uma NR: não há NR 0.');
   const nrId = `NR-${number}`;
-  const nr = await inTurn(context, (turn) => findStoredNr(turn, nrId));
+  const nr = await withNrsLocked(context, (locked) => findStoredNr(locked, nrId));
   const stage = effectiveOn && effectiveOn > brasiliaDayOf(context.clock()) ? 'waiting' : 'current';
   const inForce = nr && isOfficial(nr.current) ? nr.current : undefined;
   const waiting = stage === 'waiting' ? nr?.waiting : undefined;

@@ -40,24 +40,29 @@ export async function findStoredNr({ db }: Context, id: string): Promise<StoredN
  * Runs every write to the NRs, one at a time across all servers, after putting due texts in force.
  * The lock lasts until the commit, so versions become visible in the order they were taken.
  */
-export function inTurn<Result>(context: Context, work: (turn: Context) => Promise<Result>) {
-  return withLock(context, 'nrs', async (turn) => {
-    await releaseDueTexts(turn);
-    return work(turn);
+export function withNrsLocked<Result>(
+  context: Context,
+  work: (locked: Context) => Promise<Result>,
+) {
+  return withLock(context, 'nrs', async (locked) => {
+    await releaseDueTexts(locked);
+    return work(locked);
   });
 }
 
-async function releaseDueTexts(turn: Context) {
-  const due = await turn.db
+async function releaseDueTexts(locked: Context) {
+  const due = await locked.db
     .select({ nrId: nrTexts.nrId })
     .from(nrTexts)
-    .where(and(eq(nrTexts.stage, 'waiting'), lte(nrTexts.effectiveOn, brasiliaDayOf(turn.clock()))))
+    .where(
+      and(eq(nrTexts.stage, 'waiting'), lte(nrTexts.effectiveOn, brasiliaDayOf(locked.clock()))),
+    )
     .orderBy(nrTexts.effectiveOn);
   for (const { nrId } of due) {
-    const nr = await findStoredNr(turn, nrId);
+    const nr = await findStoredNr(locked, nrId);
     if (!nr?.waiting?.effectiveOn) continue;
-    await putInForce(turn, nr, nr.waiting, brasiliaInstant(nr.waiting.effectiveOn));
-    await dropWaitingText(turn, nrId);
+    await putInForce(locked, nr, nr.waiting, brasiliaInstant(nr.waiting.effectiveOn));
+    await dropWaitingText(locked, nrId);
   }
 }
 
@@ -76,21 +81,21 @@ export async function storeText({ db }: Context, nrId: string, stage: NrStage, t
     .onConflictDoUpdate({ target: [nrTexts.nrId, nrTexts.stage], set: row });
 }
 
-export async function dropWaitingText(turn: Context, nrId: string) {
-  await turn.db.delete(nrTexts).where(and(eq(nrTexts.nrId, nrId), eq(nrTexts.stage, 'waiting')));
-  await updateNr(turn, nrId);
+export async function dropWaitingText(locked: Context, nrId: string) {
+  await locked.db.delete(nrTexts).where(and(eq(nrTexts.nrId, nrId), eq(nrTexts.stage, 'waiting')));
+  await updateNr(locked, nrId);
 }
 
 /** Gives phones this text as a new version, with an alert if the text has a summary. */
-export async function putInForce(turn: Context, nr: StoredNr, text: NrText, at = turn.clock()) {
+export async function putInForce(locked: Context, nr: StoredNr, text: NrText, at = locked.clock()) {
   const { current } = nr;
   const day = brasiliaDayOf(at);
   const alerts = text.summary ? [{ id: randomUUID(), date: day, summary: text.summary }] : [];
   const isNewer = dateOf(text) > nr.updatedAt;
   const replacesFile = isOfficial(current) && current.sourceMarkup !== text.sourceMarkup;
   const changesWording = alerts.length > 0 || text.publishedOn > current.publishedOn;
-  await storeText(turn, nr.id, 'current', text);
-  await updateNr(turn, nr.id, {
+  await storeText(locked, nr.id, 'current', text);
+  await updateNr(locked, nr.id, {
     version: nextVersion,
     changes: [...nr.changes, ...alerts],
     // A change that no newer portaria dates takes the day on which it was published here.

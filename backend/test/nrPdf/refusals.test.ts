@@ -1,6 +1,7 @@
+import { NR_PDF_MAX_BYTES } from '@prumo/domain/dtos/nrEditing';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { NR_PDF_MAX_BYTES, readNrPdf } from '../../importers/nr/readNrPdf';
+import { readNrPdf } from '../../importers/nr/readNrPdf';
 import { makeNrPdf, makePdf, pageBreak, type Pdf } from '../support/nrPdf';
 import { PIXEL } from './drawings';
 

@@ -1,6 +1,7 @@
 import { get } from 'node:http';
 import { gunzipSync } from 'node:zlib';
 import { expect } from 'vitest';
+import { countWaitingForLocks } from '../support/locks';
 import { correctNrText, nrItem, publishNrText } from '../support/nrTexts';
 import { test } from '../support/nrTest';
 
@@ -68,12 +69,7 @@ test('`since` misses nothing when a later publication overtakes a slow one', asy
     seen.push(...body.map(({ id }) => id));
     since = newestOf(body, since);
   }
-  const isAnyoneWaiting = async () =>
-    (
-      await db.execute(
-        "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-      )
-    ).rowCount > 0;
+  const isAnyoneWaiting = async () => (await countWaitingForLocks(server)) > 0;
 
   let quick;
   await db.transaction(async (slow) => {

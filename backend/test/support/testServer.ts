@@ -11,7 +11,7 @@ import { createTestDatabase } from './testDatabase';
 /** A Thursday, 09:00 in Brasília. */
 export const TEST_TIME = '2027-01-07T12:00:00Z';
 
-/** get, post, put, patch and delete, each giving `{status, body, headers}`. */
+/** get, post, put and delete, each giving `{status, body, headers}`. */
 function clientOf(app, prefix = '', usualHeaders = {}) {
   const call = (method) => async (path, payload?, headers?) => {
     const reply = await app.inject({
@@ -31,7 +31,6 @@ function clientOf(app, prefix = '', usualHeaders = {}) {
     get: (path, headers?) => call('GET')(path, undefined, headers),
     post: call('POST'),
     put: call('PUT'),
-    patch: call('PATCH'),
     delete: call('DELETE'),
   };
 }

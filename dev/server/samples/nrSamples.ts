@@ -1,6 +1,11 @@
 import { listChecklists } from '@prumo/backend/services/checklists';
 import type { Context } from '@prumo/backend/services/context';
-import { findStoredNr, inTurn, isOfficial, putInForce } from '@prumo/backend/services/nrs/texts';
+import {
+  findStoredNr,
+  isOfficial,
+  putInForce,
+  withNrsLocked,
+} from '@prumo/backend/services/nrs/texts';
 import type { ChecklistItem } from '@prumo/domain/models/checklist';
 import { escapeHtml } from '@prumo/domain/rules/html';
 import { nrAnchor } from '@prumo/domain/rules/nrAnchor';
@@ -44,13 +49,13 @@ function sampleMarkup(title: string, questions: ChecklistItem[]) {
 
 /** A sample takes the summary's place, so the official text still arrives as the first, with no alert. */
 export const addNrSamples = (context: Context) =>
-  inTurn(context, async (turn) => {
-    const checklists = await listChecklists(turn);
+  withNrsLocked(context, async (locked) => {
+    const checklists = await listChecklists(locked);
     for (const id of SAMPLED) {
-      const nr = await findStoredNr(turn, id);
+      const nr = await findStoredNr(locked, id);
       if (!nr || isOfficial(nr.current) || nr.current.sourceMarkup.includes(LABEL)) continue;
       const questions = checklists.filter(({ nrId }) => nrId === id).flatMap(({ items }) => items);
       const sourceMarkup = sampleMarkup(`${id} – ${nr.current.title}`, questions);
-      await putInForce(turn, nr, { ...nr.current, sourceMarkup, corrections: {}, summary: null });
+      await putInForce(locked, nr, { ...nr.current, sourceMarkup, corrections: {}, summary: null });
     }
   });

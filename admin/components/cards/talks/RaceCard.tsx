@@ -1,8 +1,8 @@
 import type { EditorPoll } from '@prumo/domain/dtos/pollPlan';
-import { addMonths, monthName } from '@prumo/domain/rules/dates';
+import { addMonths, formatShortDay, monthName } from '@prumo/domain/rules/dates';
 import { lastSundayOf, raceMonthOf } from '@prumo/domain/rules/pollCalendar';
 import { standingsOf } from '@prumo/domain/rules/pollRace';
-import { formatShortDay, votesLabel } from '@prumo/domain/rules/pollWording';
+import { votesLabel } from '@prumo/domain/rules/pollWording';
 import { countOf } from '@prumo/domain/rules/text';
 import { DetailLine } from '@prumo/ui/cards/DetailLine';
 import { RowCard } from '@prumo/ui/cards/RowCard';

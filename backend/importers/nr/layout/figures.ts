@@ -1,3 +1,4 @@
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import type { Glyph, Shape } from '../pdf/drawing';
 import {
   type Box,
@@ -10,7 +11,6 @@ import {
 import type { Page } from '../pdf/readPages';
 import { paragraphOf } from '../pdf/tags';
 import { type Figure, isLine, type PageBlock } from './blocks';
-import { groupBy } from '../groupBy';
 import { hasInk, readLines } from './lines';
 import { joinSpans } from './spans';
 

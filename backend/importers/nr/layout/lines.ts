@@ -1,9 +1,9 @@
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import type { Glyph } from '../pdf/drawing';
 import { enclose } from '../pdf/geometry';
 import type { Page } from '../pdf/readPages';
 import { paragraphOf } from '../pdf/tags';
 import type { Line, Phrase } from './blocks';
-import { groupBy } from '../groupBy';
 import { append, joinSpans, type Span, textOf } from './spans';
 
 // Distances, in font sizes.

@@ -1,5 +1,5 @@
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import { type Block, isLine, type Line, type PageBlock, type Paragraph } from './blocks';
-import { groupBy } from '../groupBy';
 import { awaitsMore, endsSentence, readItemNumber, startsWithMarker } from './markers';
 import { append, isWholly, textOf } from './spans';
 

@@ -1,6 +1,6 @@
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import type { Drawing, Glyph, Shape } from '../pdf/drawing';
 import { holdsMiddleOf } from '../pdf/geometry';
-import { groupBy } from '../groupBy';
 import { hasInk } from './lines';
 
 /**

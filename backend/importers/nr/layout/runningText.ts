@@ -1,5 +1,5 @@
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import { isLine, type Line, type PageBlock } from './blocks';
-import { groupBy } from '../groupBy';
 
 export interface LaidOutPage {
   height: number;

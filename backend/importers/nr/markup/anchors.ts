@@ -1,5 +1,5 @@
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import { nrAnchor } from '@prumo/domain/rules/nrAnchor';
-import { groupBy } from '../groupBy';
 
 /**
  * Gives each entry its own id. Where the original repeats a number, the first one that is not

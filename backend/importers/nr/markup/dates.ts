@@ -1,11 +1,7 @@
-import { z } from 'zod';
+import { MONTH_NAMES, parseDay } from '@prumo/domain/rules/dates';
 
-const MONTHS =
-  'janeiro fevereiro março abril maio junho julho agosto setembro outubro novembro dezembro'.split(
-    ' ',
-  );
 const DATE = new RegExp(
-  `(\\d{1,2})[º°o]?(?:[/.](\\d{1,2})[/.]| (?:de )?(${MONTHS.join('|')}) (?:de )?)(\\d{4}|\\d\\d)\\b`,
+  `(\\d{1,2})[º°o]?(?:[/.](\\d{1,2})[/.]| (?:de )?(${MONTH_NAMES.join('|')}) (?:de )?)(\\d{4}|\\d\\d)\\b`,
   'i',
 );
 /** The NRs date from 1978, so a two-digit year from here on is of that century. */
@@ -15,8 +11,7 @@ const FIRST_YEAR = 77;
 export function findDate(text: string): string | null {
   const [, day, monthNumber, monthName = '', year] = DATE.exec(text) ?? [];
   if (!day || !year) return null;
-  const month = monthNumber ?? String(MONTHS.indexOf(monthName.toLowerCase()) + 1);
+  const month = monthNumber ?? String(MONTH_NAMES.indexOf(monthName.toLowerCase()) + 1);
   const fullYear = year.padStart(4, Number(year) >= FIRST_YEAR ? '19' : '20');
-  const date = `${fullYear}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
-  return z.iso.date().safeParse(date).data ?? null;
+  return parseDay(`${day}/${month}/${fullYear}`);
 }

@@ -1,4 +1,4 @@
-import { groupBy } from '../groupBy';
+import { groupBy } from '@prumo/domain/rules/groupBy';
 import type { Drawing, Glyph, Shape } from './drawing';
 import { enclose, heightOf, middleX, middleY, touches, widthOf } from './geometry';
 

@@ -1,8 +1,7 @@
 import type { Standing } from '@prumo/domain/models/poll';
-import { addMonths, monthName } from '@prumo/domain/rules/dates';
+import { addMonths, formatShortDay, monthName } from '@prumo/domain/rules/dates';
 import { lastSundayOf, weeksLeftInRace } from '@prumo/domain/rules/pollCalendar';
 import { raceResult } from '@prumo/domain/rules/pollRace';
-import { formatShortDay } from '@prumo/domain/rules/pollWording';
 import type { AgendaTalk } from '@prumo/domain/rules/talkAgenda';
 import { whyThemeWon } from '@prumo/domain/rules/talkWording';
 import { DetailLine } from '@prumo/ui/cards/DetailLine';

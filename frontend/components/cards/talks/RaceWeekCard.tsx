@@ -1,8 +1,8 @@
 import type { Poll } from '@prumo/domain/models/poll';
-import { monthName } from '@prumo/domain/rules/dates';
+import { formatShortDay, monthName } from '@prumo/domain/rules/dates';
 import { sundayOf, weekAt } from '@prumo/domain/rules/pollCalendar';
 import { pollPhase, pollWinner, timeLeftLabel } from '@prumo/domain/rules/pollView';
-import { formatShortDay, weekLabel } from '@prumo/domain/rules/pollWording';
+import { weekLabel } from '@prumo/domain/rules/pollWording';
 import { DateCard } from '@prumo/ui/cards/DateCard';
 import { Dialog } from '@prumo/ui/feedback/Dialog';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';

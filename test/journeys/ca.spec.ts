@@ -166,7 +166,7 @@ test('the admin’s home page counts what phones did, day by day', async ({
   const cells = admin.getByRole('row', { name: 'CA consultado' }).getByRole('cell');
   await expect(cells).toHaveText([...'00000001']);
   await admin.button('Dias anteriores').click();
-  await expect(cells).toHaveText([...'00000011']);
+  await expect(cells).toHaveText([...'10000001']);
   await cells.last().scrollIntoViewIfNeeded();
   await admin.review('admin-usage');
 });

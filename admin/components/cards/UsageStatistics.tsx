@@ -28,7 +28,7 @@ export function UsageStatistics() {
   const usage = useServerData('/events', usageSchema);
   const [newest, setNewest] = useState(0);
   const all = usage.data ?? [];
-  const shown = all.slice(newest, newest + DAYS_SHOWN).reverse();
+  const shown = all.slice(newest, newest + DAYS_SHOWN);
   return (
     <>
       <GroupHeader title="Uso do app" />
@@ -40,15 +40,15 @@ export function UsageStatistics() {
             </Stack>
             <IconButton
               icon="chevron-left"
-              label="Dias anteriores"
-              disabled={newest + DAYS_SHOWN >= all.length}
-              onPress={() => setNewest(newest + DAYS_SHOWN)}
-            />
-            <IconButton
-              icon="chevron-right"
               label="Dias seguintes"
               disabled={newest === 0}
               onPress={() => setNewest(newest - DAYS_SHOWN)}
+            />
+            <IconButton
+              icon="chevron-right"
+              label="Dias anteriores"
+              disabled={newest + DAYS_SHOWN >= all.length}
+              onPress={() => setNewest(newest + DAYS_SHOWN)}
             />
           </Row>
           <NumberTable

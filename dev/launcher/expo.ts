@@ -14,7 +14,8 @@ export function runExpo(workspace: string, args: string[], settings: Record<stri
   const cli = createRequire(resolve(workspace, 'package.json')).resolve('expo/bin/cli');
   return spawn(process.execPath, [cli, ...args], {
     cwd: workspace,
-    env: { ...process.env, ...WITHOUT_NETWORK, ...settings },
+    // Expo would write a tsconfig.json of its own into the workspace.
+    env: { ...process.env, ...WITHOUT_NETWORK, EXPO_NO_TYPESCRIPT_SETUP: '1', ...settings },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
 }

@@ -16,18 +16,21 @@ import { useColors } from '../theme/useColors';
 const SHOWN_FOR_MS = 4000;
 const BELOW_APP_BAR = 72;
 
-type ShowToast = (message: string, tone?: Tone) => void;
+type ShowToast = (message: string | null, tone?: Tone) => void;
 
 const ToastContext = createContext<ShowToast>(() => undefined);
 
-/** Shows a passing message, replacing the one on screen. */
+/** Shows a passing message, replacing the one on screen. Null only takes that one away. */
 export const useToast = () => useContext(ToastContext);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const colors = useColors();
   const top = useSafeAreaInsets().top + BELOW_APP_BAR;
   const [toast, setToast] = useState<{ message: string; tone: Tone }>();
-  const show = useCallback<ShowToast>((message, tone = 'muted') => setToast({ message, tone }), []);
+  const show = useCallback<ShowToast>(
+    (message, tone = 'muted') => setToast(message ? { message, tone } : undefined),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;

@@ -22,6 +22,7 @@ export function useFinishAudit(
     if (gap === null) {
       dispatch(auditFinished({ auditId }));
       dispatch(track('audit_finished'));
+      toast(null);
       navigation.replace('Report', { auditId });
       return;
     }

@@ -7,7 +7,7 @@ import { Dialog } from '../feedback/Dialog';
 import { Stack } from '../layouts/Stack';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
-import { RADIUS, SPACE } from '../theme/tokens';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../theme/tokens';
 import { FieldMessage } from './FieldMessage';
 import { SearchBar } from './SearchBar';
 import type { FieldProps } from './TextField';
@@ -89,7 +89,7 @@ export function SelectField(props: SelectFieldProps) {
 
 const styles = StyleSheet.create({
   field: {
-    minHeight: 56,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: 1,

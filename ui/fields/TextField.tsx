@@ -27,6 +27,7 @@ type InputOptions = Pick<
   | 'autoCorrect'
   | 'autoFocus'
   | 'enterKeyHint'
+  | 'inputAccessoryViewButtonLabel'
   | 'inputMode'
   | 'maxLength'
   | 'onBlur'
@@ -54,34 +55,37 @@ export function TextField({
 }: TextFieldProps) {
   return (
     <View>
-      <TextInput
-        {...input}
-        mode="outlined"
-        label={label}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        error={Boolean(error)}
-        multiline={lines > 1}
-        onChangeText={onChange}
-        contentStyle={[
-          action && styles.besideAction,
-          lines > 1 && styles.underLabel,
-          lines > 1 && { minHeight: lines * LINE_HEIGHT + 2 * SPACE.lg },
-        ]}
-      />
-      {action && (
-        <View style={styles.action}>
-          <IconButton {...action} disabled={input.disabled} />
-        </View>
-      )}
+      <View style={styles.box}>
+        <TextInput
+          {...input}
+          mode="outlined"
+          label={label}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          error={Boolean(error)}
+          multiline={lines > 1}
+          onChangeText={onChange}
+          contentStyle={[
+            action && styles.besideAction,
+            lines > 1 && styles.underLabel,
+            lines > 1 && { minHeight: lines * LINE_HEIGHT + 2 * SPACE.lg },
+          ]}
+        />
+        {action && (
+          <View style={styles.action}>
+            <IconButton {...action} disabled={input.disabled} />
+          </View>
+        )}
+      </View>
       <FieldMessage error={error} hint={hint} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
   besideAction: { paddingRight: TOUCH_TARGET },
   // Text that scrolls would otherwise run through the label.
   underLabel: { marginTop: SPACE.sm, paddingTop: SPACE.sm },
-  action: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+  action: { position: 'absolute', right: SPACE.xs },
 });

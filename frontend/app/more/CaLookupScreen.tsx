@@ -25,6 +25,8 @@ export function CaLookupScreen() {
         hint="Fica gravado no EPI ou na etiqueta."
         inputMode="numeric"
         enterKeyHint="search"
+        // The number pad of iOS has no such key, and its stand-in would read "Search".
+        inputAccessoryViewButtonLabel="Consultar"
         autoComplete="off"
         onSubmitEditing={() => submit()}
       />

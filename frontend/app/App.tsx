@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { useOpenedStore } from '../hooks/useOpenedStore';
 import { ServicesContext } from '../hooks/useServices';
@@ -39,7 +40,8 @@ export function App({ services }: AppProps) {
             behavior="padding"
             style={styles.fill}
           >
-            {screens}
+            {/* Measured again here, so that no room is left for a home bar that the keyboard covers. */}
+            <SafeAreaProvider>{screens}</SafeAreaProvider>
           </KeyboardAvoidingView>
         </GestureHandlerRootView>
       )}

@@ -9,7 +9,7 @@ import { disk } from './support/disk';
 import { killApp, launch, NO_NETWORK } from './support/launch';
 import { picker } from './support/native/imagePicker';
 import otherApps from './support/native/otherApps';
-import { press, renderApp } from './support/renderApp';
+import { openTab, press, renderApp } from './support/renderApp';
 
 const STORAGE_PROBLEM = 'Não foi possível abrir seus dados';
 
@@ -25,7 +25,7 @@ async function storeDrafts(letters, ...sites) {
 async function openDraft(letters) {
   await storeDrafts(letters, 'Galpão 1');
   renderApp();
-  await press(/Auditorias/, 'tab');
+  await openTab(/Auditorias/);
   await press(/Galpão 1/);
 }
 
@@ -54,7 +54,7 @@ test("an audit runs from a checklist to the share sheet on the phone's own servi
   picker.choice = [await cameraPhoto()];
   renderApp({ server: { ...NO_NETWORK, get } });
 
-  for (const tab of [/NRs/, /Estudo/, /Mais/, /Auditorias/]) await press(tab, 'tab');
+  for (const tab of [/NRs/, /Estudo/, /Mais/, /Auditorias/]) await openTab(tab);
   await press('Nova auditoria');
   await press('Checklist');
   await press(/Checklist de exemplo/, 'radio');
@@ -72,7 +72,7 @@ test("an audit runs from a checklist to the share sheet on the phone's own servi
   screen.unmount();
   disk.moveContainer('/B');
   renderApp();
-  await press(/Auditorias/, 'tab');
+  await openTab(/Auditorias/);
   await press(/Obra São João/);
   const [{ uri }] = (await screen.findByLabelText('Foto do item')).props.source;
   expect(disk.get(new URL(uri).pathname)).toBeDefined();
@@ -91,7 +91,7 @@ describe('when storage does not answer at launch', () => {
   const slow = () => new Promise((answer) => setTimeout(answer, 6000));
 
   async function expectAllAudits() {
-    await press(/Auditorias/, 'tab');
+    await openTab(/Auditorias/);
     expect(await screen.findAllByText(/^Galpão \d$/)).toHaveLength(3);
     await pass(7000);
     expect(await savedAudits()).toHaveLength(3);
@@ -172,7 +172,7 @@ test('ended behind the camera, the app keeps the note being typed and, on Androi
   if (Platform.OS === 'android') {
     expect(await findNewPhoto()).toBeOnTheScreen();
   } else {
-    await press(/Auditorias/, 'tab');
+    await openTab(/Auditorias/);
     await press(/Galpão 1/);
   }
   expect(await screen.findByDisplayValue('Talabarte sem trava')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useImperativeHandle } from 'react';
 import { Dimensions, View } from 'react-native';
 import { createNrServer } from './support/nrServer';
-import { press, renderApp } from './support/renderApp';
+import { openTab, press, renderApp } from './support/renderApp';
 
 const HOUR_MS = 3_600_000;
 
@@ -39,7 +39,7 @@ test("the reader follows the system's text size without loading its page again",
   const server = createNrServer();
   const post = jest.spyOn(server, 'post');
   renderApp({ server, HtmlView });
-  await press('NRs', 'tab');
+  await openTab('NRs');
   await press(/NR-6/);
   const { page } = (await screen.findByTestId('page')).props;
   expect(page.css).toContain('font-size: 130%');

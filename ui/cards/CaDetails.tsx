@@ -2,6 +2,7 @@ import type { CaRecord, CaStatus } from '@prumo/domain/models/ca';
 import { formatDay } from '@prumo/domain/rules/dates';
 import type { ReactNode } from 'react';
 import { Notice } from '../feedback/Notice';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { Row, Stack } from '../layouts/Stack';
 import { AppText } from '../theme/AppText';
 import { Icon } from '../theme/Icon';
@@ -26,6 +27,7 @@ interface CaDetailsProps {
 /** A CA's status, large enough to read at arm's length, over what the certificate says. */
 export function CaDetails({ ca, children }: CaDetailsProps) {
   const { label, icon, tone } = CA_STATUS_LOOKS[ca.status];
+  useAnnouncement(`CA ${ca.number}: ${label}`);
   const facts = Object.entries({
     'Fabricante ou importador': ca.manufacturer || NOT_GIVEN,
     'Aprovado para': ca.approvedFor || NOT_GIVEN,

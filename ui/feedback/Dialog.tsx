@@ -41,7 +41,7 @@ export function Dialog({ title, children, actions, onClose }: DialogProps) {
           style={StyleSheet.absoluteFill}
           onPress={onClose}
         />
-        <View style={[styles.dialog, look]}>
+        <View onAccessibilityEscape={onClose} style={[styles.dialog, look]}>
           <Row style={styles.header}>
             <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
               {title}

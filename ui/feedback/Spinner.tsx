@@ -8,5 +8,12 @@ interface SpinnerProps {
 }
 
 export function Spinner({ size = 'large', color = 'primary' }: SpinnerProps) {
-  return <ActivityIndicator aria-label="Carregando" size={size} color={useColors()[color]} />;
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel="Carregando"
+      size={size}
+      color={useColors()[color]}
+    />
+  );
 }

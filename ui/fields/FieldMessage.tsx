@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { AppText } from '../theme/AppText';
 import { SPACE } from '../theme/tokens';
 
@@ -9,6 +10,7 @@ export interface FieldMessageProps {
 
 /** The line under a field: its error, or else its hint. */
 export function FieldMessage({ error, hint }: FieldMessageProps) {
+  useAnnouncement(error);
   if (!error && !hint) return null;
   return (
     <AppText

@@ -19,7 +19,13 @@ export function SwitchField({ label, hint, value, disabled, onChange }: FieldPro
         <AppText variant="title">{label}</AppText>
         {hint ? <AppText color="muted">{hint}</AppText> : null}
       </Pressable>
-      <Switch aria-label={label} value={value} disabled={disabled} onValueChange={onChange} />
+      {/* A phone's switch ignores aria-label. */}
+      <Switch
+        accessibilityLabel={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+      />
     </Card>
   );
 }

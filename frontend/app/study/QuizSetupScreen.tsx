@@ -62,7 +62,7 @@ export function QuizSetupScreen() {
       </Page>
       {matching > 0 && (
         <BottomBar>
-          <AppText aria-live="polite" variant="label" centered>
+          <AppText accessibilityLiveRegion="polite" variant="label" centered>
             {matchingLabel(matching, size)}
           </AppText>
           <Button icon="play" label="Começar" onPress={start} />

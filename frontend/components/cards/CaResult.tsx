@@ -3,6 +3,7 @@ import { brasiliaDayOf, dayOf, formatDay } from '@prumo/domain/rules/dates';
 import { CaDetails } from '@prumo/ui/cards/CaDetails';
 import { RowCard } from '@prumo/ui/cards/RowCard';
 import { Notice } from '@prumo/ui/feedback/Notice';
+import { useAnnouncement } from '@prumo/ui/feedback/useAnnouncement';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import type { IconName } from '@prumo/ui/theme/Icon';
 import type { CaLookup } from '../../hooks/fieldwork/useCaLookup';
@@ -34,6 +35,7 @@ interface CaResultProps {
 export function CaResult({ lookup: { ca, savedAt, problem } }: CaResultProps) {
   const today = brasiliaDayOf(useNow());
   const trouble = problem && PROBLEMS[problem];
+  useAnnouncement(ca ? undefined : trouble?.title);
   if (!ca) {
     return (
       trouble && (

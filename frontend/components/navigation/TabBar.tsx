@@ -3,7 +3,8 @@ import { Icon } from '@prumo/ui/theme/Icon';
 import { RADIUS, SPACE } from '@prumo/ui/theme/tokens';
 import { useColors } from '@prumo/ui/theme/useColors';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 
 const TABS = [
   { name: 'Home', label: 'Início', icon: 'home' },
@@ -13,8 +14,14 @@ const TABS = [
   { name: 'More', label: 'Mais', icon: 'view-grid' },
 ] as const;
 
+// iOS has no trait for a tab, so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
+  // On Android it would ride on the keyboard, over the results of a search.
+  if (useKeyboardShown() && Platform.OS === 'android') return null;
+
   return (
     <View
       role="tablist"
@@ -26,7 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Pressable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={selected}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}

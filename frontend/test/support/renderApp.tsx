@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '../../app/App';
 import { createDeviceServices } from '../../services/device/deviceServices';
 import type { Services } from '../../services/services';
@@ -32,3 +33,6 @@ export async function press(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name });
   await act(async () => void fireEvent.press(control));
 }
+
+export const openTab = (name: string | RegExp) =>
+  press(name, Platform.OS === 'ios' ? 'button' : 'tab');

@@ -1,7 +1,9 @@
 import { IconButton } from '@prumo/ui/fields/IconButton';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import { useBottomInset } from '@prumo/ui/layouts/useScrollFrame';
-import { useLayoutEffect, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useLayoutEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
 import { useReaderPage } from '../../../hooks/nrs/useReaderPage';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useServices } from '../../../hooks/useServices';
@@ -43,6 +45,18 @@ export function NrText({ reference, ...state }: NrTextProps) {
     );
     navigation.setOptions({ headerRight });
   }, [navigation, searching]);
+
+  // Android's back button closes the search before it closes the text.
+  useFocusEffect(
+    useCallback(() => {
+      if (!searching || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        setSearch(undefined);
+        return true;
+      });
+      return () => listener.remove();
+    }, [searching]),
+  );
 
   function goToHeading(position: number) {
     setContentsOpen(false);

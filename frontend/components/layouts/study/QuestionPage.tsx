@@ -2,12 +2,13 @@ import type { Question } from '@prumo/domain/models/study';
 import { optionLabel, optionLetter } from '@prumo/domain/rules/quiz';
 import { Card } from '@prumo/ui/cards/Card';
 import { ChoiceCard } from '@prumo/ui/cards/ChoiceCard';
+import { useAnnouncement } from '@prumo/ui/feedback/useAnnouncement';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { useEffect, useRef } from 'react';
-import { AccessibilityInfo, type ScrollView } from 'react-native';
+import { useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { QuestionStem } from '../../cards/study/QuestionStem';
 
 const RIGHT = {
@@ -30,7 +31,7 @@ function Feedback({ question: { correctIndex, explanation }, right, onPlaced }: 
   const verdict = right
     ? 'Você acertou!'
     : `Você errou. A correta é a ${optionLetter(correctIndex)}.`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(verdict), [verdict]);
+  useAnnouncement(verdict);
   return (
     <Card fill={`${tone}Container`} onLayout={({ nativeEvent }) => onPlaced(nativeEvent.layout.y)}>
       <AppText variant="title" color={tone}>

@@ -1,4 +1,5 @@
 import { formatNumber } from '@prumo/domain/rules/text';
+import { useAnnouncement } from '@prumo/ui/feedback/useAnnouncement';
 import { IconButton } from '@prumo/ui/fields/IconButton';
 import { SearchBar } from '@prumo/ui/fields/SearchBar';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
@@ -22,6 +23,7 @@ interface NrSearchBarProps {
 }
 
 export function NrSearchBar({ search, found, onChange, onStep }: NrSearchBarProps) {
+  useAnnouncement(found && resultLabel(found));
   const stepper = (by: 1 | -1) => ({
     disabled: !found?.count,
     onPress() {

@@ -23,7 +23,7 @@ export function MonthBar({ month, earlier, later, onChange }: MonthBarProps) {
       <Row>
         <IconButton tonal icon="chevron-left" label="Mês anterior" {...goingTo(earlier)} />
         <Stack grow>
-          <AppText variant="label" centered aria-live="polite">
+          <AppText variant="label" centered accessibilityLiveRegion="polite">
             {monthLabel(month)}
           </AppText>
         </Stack>

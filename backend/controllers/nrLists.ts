@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { constants, crc32, deflateRaw, deflateRawSync } from 'node:zlib';
 import type { NrEntry } from '@prumo/domain/models/nr';
+import { LRUCache } from 'lru-cache';
 import { hashOf } from '../services/nrs/texts';
 
 // Every `since` selects other NRs, out of megabytes of text. So each NR is serialised and compressed
@@ -25,18 +26,23 @@ const sign = (text: string, options = {}): Piece => ({
 });
 const [OPEN, COMMA, CLOSE] = [sign('[', JOINABLE), sign(',', JOINABLE), sign(']')];
 
-function* gzipOf(pieces: Piece[]) {
-  let [checksum, length] = [0, 0];
+// A gzip stream ends with a checksum of all of its text, which takes longer than sending it.
+const trailers = new LRUCache<string, Buffer, Piece[]>({
+  max: 100,
+  memoMethod(_etag, _previous, { context: pieces }) {
+    const trailer = Buffer.alloc(8);
+    const checksum = pieces.reduce((sum, { plain }) => crc32(plain, sum), 0);
+    const length = pieces.reduce((sum, { plain }) => sum + plain.length, 0);
+    trailer.writeUInt32LE(checksum, 0);
+    trailer.writeUInt32LE(length, 4);
+    return trailer;
+  },
+});
+
+function* gzipOf(pieces: Piece[], etag: string) {
   yield GZIP_HEADER;
-  for (const { plain, deflated } of pieces) {
-    checksum = crc32(plain, checksum);
-    length += plain.length;
-    yield deflated;
-  }
-  const trailer = Buffer.alloc(8);
-  trailer.writeUInt32LE(checksum, 0);
-  trailer.writeUInt32LE(length, 4);
-  yield trailer;
+  for (const { deflated } of pieces) yield deflated;
+  yield trailers.memo(etag, { context: pieces });
 }
 
 async function preparePieces(load: LoadNrs, known: NrPiece[]) {
@@ -74,10 +80,11 @@ export function createNrLists(load: LoadNrs) {
   return async (since: number, state: string) => {
     const chosen = (await currentPieces(state)).filter(({ version }) => version > since);
     const pieces = [OPEN, ...chosen.flatMap((piece) => [COMMA, piece]).slice(1), CLOSE];
+    const etag = `W/"${hashOf(chosen.map(({ hash }) => hash).join())}"`;
     return {
-      etag: `W/"${hashOf(chosen.map(({ hash }) => hash).join())}"`,
+      etag,
       plain: Readable.from(pieces.map(({ plain }) => plain)),
-      gzipped: Readable.from(gzipOf(pieces)),
+      gzipped: Readable.from(gzipOf(pieces, etag)),
     };
   };
 }

@@ -1,13 +1,9 @@
-import type { LoadState } from '@prumo/ui/feedback/LoadFallback';
+import { loadStatus, type ServerData } from '@prumo/ui/feedback/LoadFallback';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { z } from 'zod';
 import { asFailure } from '../services/serverClient';
 import { serverQueries } from '../store/serverQueries';
-
-export interface ServerData<Data> extends LoadState {
-  data: Data | undefined;
-}
 
 /**
  * Reads a path under /admin/api: when the page comes into view, after every write and, if asked,
@@ -25,11 +21,10 @@ export function useServerData<Data>(
   const refresh = useCallback(() => void refetch(), [refetch]);
   useFocusEffect(refresh);
 
-  const withData = error ? 'stale' : 'ready';
-  const withoutData = isFetching ? 'loading' : 'failed';
+  const hasData = data !== undefined;
   return {
     data,
-    status: data === undefined ? withoutData : withData,
+    status: loadStatus({ hasData, failed: Boolean(error) || !hasData, retrying: isFetching }),
     problem: error && asFailure(error).message,
     refreshing: false,
     refresh,

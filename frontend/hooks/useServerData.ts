@@ -1,4 +1,4 @@
-import type { LoadState } from '@prumo/ui/feedback/LoadFallback';
+import { loadStatus, type ServerData } from '@prumo/ui/feedback/LoadFallback';
 import { useToast } from '@prumo/ui/feedback/Toast';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
@@ -6,10 +6,6 @@ import type { ServerSource } from '../services/serverCache';
 import { revalidate, serverQueries } from '../store/serverQueries';
 import { useAppDispatch } from './useAppStore';
 import { onForeground } from '../services/foreground';
-
-export interface ServerData<Data> extends LoadState {
-  data: Data | undefined;
-}
 
 /**
  * The one path to published content: shows the cached copy at once, asks the server each time the
@@ -40,11 +36,9 @@ export function useServerData<Data>(source: ServerSource<Data>): ServerData<Data
   }, [update]);
 
   const failed = failedSource === source;
-  const withData = failed ? 'stale' : 'ready';
-  const withoutData = failed && !refreshing ? 'failed' : 'loading';
   return {
     data: copy?.data as Data | undefined,
-    status: copy ? withData : withoutData,
+    status: loadStatus({ hasData: Boolean(copy), failed, retrying: refreshing }),
     refreshing,
     refresh,
   };

@@ -12,6 +12,22 @@ export interface LoadState {
   refresh: () => void;
 }
 
+export interface ServerData<Data> extends LoadState {
+  data: Data | undefined;
+}
+
+interface LoadFacts {
+  hasData: boolean;
+  /** The last try that ended did so without an answer to use. */
+  failed: boolean;
+  retrying: boolean;
+}
+
+export function loadStatus({ hasData, failed, retrying }: LoadFacts): LoadState['status'] {
+  if (hasData) return failed ? 'stale' : 'ready';
+  return failed && !retrying ? 'failed' : 'loading';
+}
+
 interface LoadFallbackProps {
   load?: LoadState;
   children?: ReactNode;

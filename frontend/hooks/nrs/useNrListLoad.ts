@@ -1,4 +1,4 @@
-import type { LoadState } from '@prumo/ui/feedback/LoadFallback';
+import { type LoadState, loadStatus } from '@prumo/ui/feedback/LoadFallback';
 import { useToast } from '@prumo/ui/feedback/Toast';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
@@ -10,10 +10,9 @@ export function useNrListLoad(): LoadState {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const [refreshing, setRefreshing] = useState(false);
-  const status = useAppSelector(({ nrs: { syncedAt, offline } }) => {
-    if (syncedAt) return offline ? 'stale' : 'ready';
-    return offline && !refreshing ? 'failed' : 'loading';
-  });
+  const status = useAppSelector(({ nrs: { syncedAt, offline = false } }) =>
+    loadStatus({ hasData: syncedAt !== null, failed: offline, retrying: refreshing }),
+  );
 
   useFocusEffect(useCallback(() => void dispatch(syncNrs()), [dispatch]));
 

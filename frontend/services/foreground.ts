@@ -8,3 +8,13 @@ export function onForeground(work: () => unknown): () => void {
   });
   return () => subscription.remove();
 }
+
+/** Runs `work` at each interval and, since timers stop in the background, as `onForeground` does. */
+export function repeatWhileOpen(work: () => unknown, intervalMs: number): () => void {
+  const timer = setInterval(work, intervalMs);
+  const stopListening = onForeground(work);
+  return () => {
+    clearInterval(timer);
+    stopListening();
+  };
+}

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { onForeground } from '../../services/foreground';
+import { repeatWhileOpen } from '../../services/foreground';
 import { syncNrs, syncNrsIfDue } from '../../store/nrs/nrSync';
 import { useAppDispatch } from '../useAppStore';
 
@@ -10,12 +10,6 @@ export function useNrSync() {
   const dispatch = useAppDispatch();
   useEffect(() => {
     void dispatch(syncNrs());
-    const check = () => dispatch(syncNrsIfDue(new Date()));
-    const timer = setInterval(check, CHECK_EVERY_MS);
-    const stopListening = onForeground(check);
-    return () => {
-      clearInterval(timer);
-      stopListening();
-    };
+    return repeatWhileOpen(() => dispatch(syncNrsIfDue(new Date())), CHECK_EVERY_MS);
   }, [dispatch]);
 }

@@ -1,8 +1,8 @@
 import { type AgendaTalk, isUpcoming } from '@prumo/domain/rules/talkAgenda';
+import { RowCard } from '@prumo/ui/cards/RowCard';
 import { useAgenda } from '../../../hooks/talks/useAgenda';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { CardFallback } from '../CardFallback';
-import { FeatureCard } from './FeatureCard';
 import { TalkStatusChip } from './TalkStatusChip';
 import { TalkTimes } from './TalkTimes';
 
@@ -29,7 +29,7 @@ export function NextTalkCard() {
     );
   }
   return (
-    <FeatureCard
+    <RowCard
       icon="presentation"
       label={labelOf(talk)}
       title={talk.theme}
@@ -38,6 +38,6 @@ export function NextTalkCard() {
     >
       <TalkTimes startsAt={talk.startsAt} />
       <TalkStatusChip status={talk.status} />
-    </FeatureCard>
+    </RowCard>
   );
 }

@@ -1,5 +1,6 @@
 import { pollWinner, timeLeftLabel } from '@prumo/domain/rules/pollView';
 import { weekLabel } from '@prumo/domain/rules/pollWording';
+import { RowCard } from '@prumo/ui/cards/RowCard';
 import { StatusChip } from '@prumo/ui/cards/StatusChip';
 import { AppText } from '@prumo/ui/theme/AppText';
 import { useCountedOption } from '../../../hooks/talks/useCountedOption';
@@ -7,7 +8,6 @@ import { type ShownPoll, useCurrentPoll } from '../../../hooks/talks/useCurrentP
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { CardFallback } from '../CardFallback';
-import { FeatureCard } from './FeatureCard';
 
 const LABEL = 'Enquete da semana';
 
@@ -24,17 +24,17 @@ function PollSummary({ poll, phase, now }: PollSummaryProps) {
     const winner = pollWinner(poll);
     const result = winner ? `Venceu: ${winner.theme}` : 'Semana sem vencedor';
     return (
-      <FeatureCard
+      <RowCard
         {...card}
         label={`Enquete de ${weekLabel(poll.weekStart)}`}
         title={phase === 'closed' ? result : 'Conecte-se para ver o resultado'}
       >
         <StatusChip tone="muted" icon="lock-outline" label="Encerrada" />
-      </FeatureCard>
+      </RowCard>
     );
   }
   return (
-    <FeatureCard
+    <RowCard
       {...card}
       label={LABEL}
       title={counted ? 'Acompanhe a votação' : 'Vote no próximo tema'}
@@ -46,7 +46,7 @@ function PollSummary({ poll, phase, now }: PollSummaryProps) {
           : poll.options.map(({ theme }) => theme).join(' · ')}
       </AppText>
       <StatusChip icon="timer-sand" label={timeLeftLabel(poll, now)} />
-    </FeatureCard>
+    </RowCard>
   );
 }
 

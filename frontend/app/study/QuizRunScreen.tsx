@@ -4,10 +4,16 @@ import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
 import { LeaveGuard } from '../../components/navigation/LeaveGuard';
-import { LeaveQuizDialog } from '../../components/modals/study/LeaveQuizDialog';
 import { QuestionPage } from '../../components/layouts/study/QuestionPage';
 import { useQuizRun } from '../../hooks/study/useQuizRun';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
+
+const LEAVING = {
+  title: 'Sair do quiz?',
+  consequence: 'As respostas deste quiz não serão guardadas.',
+  keep: 'Continuar',
+  discard: 'Sair',
+};
 
 /** Opened with the questions themselves, so that a refreshed list cannot change a running quiz. */
 export function QuizRunScreen({ route }: ScreenProps<'QuizRun'>) {
@@ -41,7 +47,7 @@ export function QuizRunScreen({ route }: ScreenProps<'QuizRun'>) {
           <Button {...action} disabled={answer === undefined} />
         </Row>
       </BottomBar>
-      <LeaveGuard unsaved Dialog={LeaveQuizDialog} />
+      <LeaveGuard unsaved wording={LEAVING} />
     </>
   );
 }

@@ -29,6 +29,8 @@ interface ThunkExtra extends Services {
   installationId: string;
   /** Writes whatever is unsaved at once. A failure shows in `storage.writeFailed`. */
   saveNow: () => Promise<void>;
+  /** The work that `sharedRun` has under way, by key. */
+  runs: Map<string, Promise<unknown>>;
 }
 
 export type RootState = ReturnType<typeof rootReducer>;
@@ -70,6 +72,7 @@ export async function createStore(services: Services, loaded: LoadedState) {
     ...services,
     installationId,
     saveNow: save,
+    runs: new Map(),
   };
   const store = configureStore({
     reducer: persistReducer<RootState>(persistence, rootReducer),

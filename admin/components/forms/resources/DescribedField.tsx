@@ -1,7 +1,7 @@
 import { FormDate, FormNumber, FormSelect, FormText } from '@prumo/ui/fields/formFields';
 import { useFormContext } from 'react-hook-form';
 import type { Field } from '../../../resources/describeResource';
-import { InstantField } from './InstantField';
+import { FormInstant } from '../FormInstant';
 
 interface DescribedFieldProps {
   field: Field;
@@ -28,7 +28,7 @@ export function DescribedField({ field }: DescribedFieldProps) {
     case 'date':
       return <FormDate {...bound} />;
     case 'instant':
-      return <InstantField name={name} label={label} hint={hint} />;
+      return <FormInstant {...bound} />;
     case 'select':
       return <FormSelect {...bound} options={field.options} />;
   }

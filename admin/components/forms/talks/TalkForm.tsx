@@ -4,10 +4,9 @@ import { DetailLine } from '@prumo/ui/cards/DetailLine';
 import { RowCard } from '@prumo/ui/cards/RowCard';
 import { FormNumber, FormText } from '@prumo/ui/fields/formFields';
 import { Fieldset } from '@prumo/ui/layouts/Fieldset';
-import { useController } from 'react-hook-form';
 import { useTalkForm } from '../../../hooks/talks/useTalkForm';
 import { FormPage } from '../../layouts/FormPage';
-import { BrasiliaTimeFields } from '../BrasiliaTimeFields';
+import { FormInstant } from '../FormInstant';
 
 const LINK_FIELD = {
   nullable: true,
@@ -24,7 +23,6 @@ interface TalkFormProps {
 export function TalkForm({ month, talk }: TalkFormProps) {
   const { form, save } = useTalkForm(month, talk);
   const { control } = form;
-  const start = useController({ control, name: 'startsAt' });
   return (
     <FormPage
       title={`Palestra de ${monthLabel(month)}`}
@@ -63,12 +61,7 @@ export function TalkForm({ month, talk }: TalkFormProps) {
         />
       </Fieldset>
       <Fieldset legend="Quando">
-        <BrasiliaTimeFields
-          label="Data"
-          value={start.field.value ?? null}
-          error={start.fieldState.error?.message}
-          onChange={start.field.onChange}
-        />
+        <FormInstant control={control} name="startsAt" label="Data" />
         <FormNumber
           control={control}
           name="durationMinutes"

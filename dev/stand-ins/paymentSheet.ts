@@ -1,6 +1,6 @@
 import { Alert, Platform } from 'react-native';
 
-export type Payment = 'success' | 'cancel' | 'failure';
+type Payment = 'success' | 'cancel' | 'failure';
 
 const TITLE = 'Loja de teste';
 const MESSAGE = 'Nada será cobrado. Como esta compra termina?';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import type { Ref } from 'react';
 
-export interface HtmlPage {
+interface HtmlPage {
   /** Not trusted: nothing in it runs, loads or navigates. */
   markup: string;
   css: string;

@@ -1,7 +1,7 @@
 import { errorReplySchema } from '@prumo/domain/dtos/errors';
 import axios from 'axios';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export interface ServerReply {
   status: number;

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { Row, Stack } from '../layouts/Stack';
 import { AppText } from '../theme/AppText';
 import type { Tone } from '../theme/colors';
@@ -12,19 +11,11 @@ interface ChoiceCardProps {
   /** Replaces the radio once the choice has been judged. */
   verdict?: { icon: IconName; tone: Tone };
   disabled?: boolean;
-  trailing?: ReactNode;
   onPress: () => void;
 }
 
 /** One of several exclusive choices. Wrap them in a Stack with the role "radiogroup". */
-export function ChoiceCard({
-  title,
-  caption,
-  selected,
-  verdict,
-  trailing,
-  ...press
-}: ChoiceCardProps) {
+export function ChoiceCard({ title, caption, selected, verdict, ...press }: ChoiceCardProps) {
   const tone = verdict?.tone ?? (selected ? 'primary' : undefined);
   return (
     <Card
@@ -43,7 +34,6 @@ export function ChoiceCard({
           <AppText variant={selected ? 'title' : 'reading'}>{title}</AppText>
           {caption ? <AppText color="muted">{caption}</AppText> : null}
         </Stack>
-        {trailing}
       </Row>
     </Card>
   );

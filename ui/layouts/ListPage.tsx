@@ -23,7 +23,6 @@ interface ListPageProps<Item> {
   /** Puts a band over each run of rows with the same group. */
   groupOf?: (item: Item) => string;
   empty?: ReactElement;
-  footer?: ReactElement;
   load?: LoadState;
   add?: AddButtonProps;
   paging?: PagingBarProps;
@@ -36,8 +35,7 @@ interface ListPageProps<Item> {
 
 /** The frame of every list: one virtualised scroller whose loading, failed and empty states differ. */
 export function ListPage<Item>(props: ListPageProps<Item>) {
-  const { header, items, keyOf, renderItem, groupOf, empty, footer, load, add, paging, ref } =
-    props;
+  const { header, items, keyOf, renderItem, groupOf, empty, load, add, paging, ref } = props;
 
   function renderRow({ item, index }: { item: Item; index: number }) {
     const group = groupOf?.(item);
@@ -71,7 +69,6 @@ export function ListPage<Item>(props: ListPageProps<Item>) {
             </Stack>
           }
           ListEmptyComponent={<LoadFallback load={load}>{empty}</LoadFallback>}
-          ListFooterComponent={footer}
         />
         {add && <AddButton {...add} />}
       </View>

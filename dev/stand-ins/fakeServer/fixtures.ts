@@ -177,7 +177,6 @@ export const LISTS: Record<string, unknown[]> = {
 
 export const RECORDS: Record<string, unknown> = {
   '/polls/current': POLL,
-  [`/polls/${POLL.id}`]: POLL,
   [`/nrs/${nr.id}`]: nr,
   [`/ca/${ca.number}`]: ca,
 };

@@ -20,10 +20,10 @@ export class NotPdfError extends Error {}
 /** How much of each end of a file `assertWholePdf` takes. */
 export const PDF_END_BYTES = 4096;
 
-// A PDF laid out for the web also has an end mark near its start, where the offset is zero.
+// The offset must not be zero: a linearised PDF has such an end mark near its start.
 const END_MARK = /startxref\s+0*[1-9]\d*\s*%%EOF/;
 
-/** From a site that states no length, a cut connection looks like the end of the file. */
+/** Checks both ends: when a site states no length, a cut download looks like a finished one. */
 export function assertWholePdf(head: Uint8Array, tail: Uint8Array) {
   if (!String.fromCharCode(...head).includes('%PDF-')) throw new NotPdfError();
   if (!END_MARK.test(String.fromCharCode(...tail))) throw new Error('The PDF is cut short.');

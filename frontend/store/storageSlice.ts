@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** Audit IDs. */
+/** The IDs of the audits that did not open as they were last saved. */
 interface AuditFaults {
   /** Their record was broken, so they were opened from a slightly older copy. */
   recovered: string[];

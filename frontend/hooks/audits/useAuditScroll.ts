@@ -5,7 +5,8 @@ import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 import { useAppStore } from '../useAppStore';
 
-// A card can be taller than the screen. Its answer goes just under the toast; its due date ends it.
+// A card can be taller than the screen, so the list shows the part with the gap: the card's top,
+// clear of the toast, for an answer, and its bottom for a due date.
 const GAP_IN_VIEW = { answer: { viewOffset: -88 }, dueDate: { viewPosition: 1 } };
 
 /** Moves the audit's list. It opens at `openAt`, or else where the auditor left off. */

@@ -28,7 +28,10 @@ export const readerEventSchema = z.discriminatedUnion('type', [
 
 export type NrHeading = z.infer<typeof headingSchema>;
 
-/** Items off screen are not laid out, but only where scroll anchoring hides their change of height. */
+/**
+ * The shared stylesheet, with the text size and the marks of a search. `content-visibility` spares
+ * a long NR the layout of items off screen; without scroll anchoring it would make the text jump.
+ */
 export const readerCss = (colors: Colors, fontScale: number) => `${nrStylesheet(colors)}
 html { font-size: ${Math.round(100 * fontScale)}%; scroll-padding-top: ${SPACE.sm}px; }
 .cited { margin: 0 -${SPACE.sm}px ${SPACE.md}px; padding: ${SPACE.sm}px ${SPACE.sm}px 1px; border-radius: ${RADIUS.chip}px; background: ${colors.primaryContainer}; }

@@ -27,7 +27,7 @@ function component(name: string, properties: object, child?: ICAL.Component) {
   return made;
 }
 
-/** The talk as an iCalendar event. Its UID is stable, so a calendar can tell a second import. */
+/** The talk as an iCalendar event. Its UID is stable, so adding it twice makes one event. */
 export function calendarText(talk: DatedTalk, now: Date): string {
   const summary = `Palestra do Prumo: ${talk.theme}`;
   const alarm = {

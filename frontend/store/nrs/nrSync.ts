@@ -13,7 +13,7 @@ export const syncNrs = (): AppThunk<Promise<boolean>> => async (dispatch) => {
   return answered;
 };
 
-/** Syncs when the last try failed or is a day away, either way: a clock can be set back. */
+/** Syncs when the last try failed, is a day old, or lies a day ahead of a clock that was set back. */
 export const syncNrsIfDue =
   (now: Date): AppThunk<Promise<void>> =>
   async (dispatch, getState) => {

@@ -16,7 +16,7 @@ export function createStateWriter(
   currentState: () => SavedState,
 ) {
   const slicesOnDisk = { ...saved };
-  /** Undefined stands for an audit that has files, in no known state. */
+  /** Undefined after a write or a deletion that did not finish, so the next call does it again. */
   const auditsOnDisk = new Map<string, Audit | undefined>(Object.entries(saved.audits));
   for (const id of halfDeleted) auditsOnDisk.set(id, undefined);
 
@@ -30,7 +30,8 @@ export function createStateWriter(
 
   async function deleteAudit(id: string) {
     const { record, folder } = auditPaths(id);
-    // The mark has the next launch finish the job. A disk too full for it must still allow deleting.
+    // A null record lets the next launch finish a deletion that is cut short. A full disk cannot
+    // take that write, and must still allow deleting.
     await writeStored(files, record, null).catch(() => files.remove(record));
     await files.removeFolder(folder);
     await files.remove(record);

@@ -51,7 +51,10 @@ export const restorePurchases =
     return isPremium(billing.premiumUntil, new Date()) ? 'restored' : 'nothingToRestore';
   };
 
-/** A store renews by itself. One that has not read its receipts yet takes nothing away. */
+/**
+ * Takes a later end from the app store, which renews a subscription unasked. An earlier one is
+ * ignored, since the app store may not have read its receipts yet.
+ */
 export const acceptRenewal =
   (): AppThunk =>
   (dispatch, getState, { billing }) => {

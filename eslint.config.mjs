@@ -42,10 +42,13 @@ const MISSING_IN_HERMES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
-  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({
-    object: 'Intl',
-    property,
-  })),
+  { object: 'Array', property: 'fromAsync' },
+  ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'Locale', 'DisplayNames'].map(
+    (property) => ({
+      object: 'Intl',
+      property,
+    }),
+  ),
 ].map((rule) => ({ ...rule, message: 'Hermes lacks it, and no test would notice.' }));
 
 export default defineConfig(

@@ -3,6 +3,14 @@ import type { ColorName } from './colors';
 import { FONT } from './tokens';
 import { useColors } from './useColors';
 
+// A system can triple its text. Past these sizes, a word such as "Configurações" breaks in two.
+const MAX_SCALES: Partial<Record<keyof typeof variants, number>> = {
+  figure: 1.5,
+  pageTitle: 1.5,
+  heading: 1.7,
+};
+const MAX_BODY_SCALE = 2;
+
 interface AppTextProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
@@ -19,6 +27,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_SCALES[variant] ?? MAX_BODY_SCALE}
       {...props}
       style={[variants[variant], centered && styles.centered, { color: colors[color] }, style]}
     />

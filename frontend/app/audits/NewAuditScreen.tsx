@@ -1,6 +1,4 @@
 import { countOf } from '@prumo/domain/rules/text';
-import { EmptyState } from '@prumo/ui/feedback/EmptyState';
-import { Notice } from '@prumo/ui/feedback/Notice';
 import { Button } from '@prumo/ui/fields/Button';
 import { FormSelect } from '@prumo/ui/fields/formFields';
 import { Fieldset } from '@prumo/ui/layouts/Fieldset';
@@ -8,8 +6,12 @@ import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { FormProvider } from 'react-hook-form';
 import { AuditDetailsFields } from '../../components/forms/audits/AuditDetailsFields';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { LeaveGuard } from '../../components/navigation/LeaveGuard';
 import { useNewAudit } from '../../hooks/audits/useNewAudit';
+
+const NEVER_SYNCED =
+  'Conecte-se uma vez para baixar os checklists. Depois eles funcionam sem sinal.';
 
 export function NewAuditScreen() {
   const { checklists, form, start } = useNewAudit();
@@ -21,16 +23,13 @@ export function NewAuditScreen() {
   }));
 
   return (
-    <Page load={checklists}>
+    <Page load={{ ...checklists, problem: NEVER_SYNCED }}>
       <PageTitle title="Nova auditoria" subtitle="Escolha o checklist e identifique o local." />
-      {checklists.status === 'failed' && (
-        <Notice message="Conecte-se uma vez para baixar os checklists. Depois eles funcionam sem sinal." />
-      )}
       {options?.length === 0 && (
-        <EmptyState
+        <NothingPublished
           icon="format-list-checks"
           title="Nenhum checklist publicado"
-          action={{ label: 'Atualizar', icon: 'refresh', onPress: checklists.refresh }}
+          load={checklists}
         />
       )}
       {options && options.length > 0 && (

@@ -1,6 +1,5 @@
 import { talkAsText } from '@prumo/domain/rules/dailyTalks';
 import { StatusChip } from '@prumo/ui/cards/StatusChip';
-import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { Button } from '@prumo/ui/fields/Button';
 import { IconButton } from '@prumo/ui/fields/IconButton';
 import { BottomBar } from '@prumo/ui/layouts/BottomBar';
@@ -10,6 +9,7 @@ import { Prose } from '@prumo/ui/layouts/Prose';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { useState } from 'react';
 import { DeliveriesCard } from '../../components/cards/fieldwork/DeliveriesCard';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { DeliveryDialog } from '../../components/modals/fieldwork/DeliveryDialog';
 import { useDailyTalk } from '../../hooks/fieldwork/useDailyTalk';
 import { useOutsideApps } from '../../hooks/useOutsideApps';
@@ -25,11 +25,7 @@ export function DailyTalkScreen() {
         <PageTitle title={label} subtitle="O diálogo diário de segurança da sua equipe." />
         <DeliveriesCard />
         {load.data && (
-          <EmptyState
-            icon="bullhorn-outline"
-            title="Nenhum DDS publicado"
-            message="Volte mais tarde para ler o primeiro."
-          />
+          <NothingPublished icon="bullhorn-outline" title="Nenhum DDS publicado" load={load} />
         )}
       </Page>
     );

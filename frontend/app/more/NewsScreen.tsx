@@ -1,23 +1,24 @@
-import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { NewsCard } from '../../components/cards/fieldwork/NewsCard';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { useNews } from '../../hooks/fieldwork/usePagedList';
 
 export function NewsScreen() {
+  const list = useNews();
   return (
     <ListPage
-      {...useNews()}
+      {...list}
       header={
         <PageTitle title="Notícias" subtitle="O que acontece em segurança e saúde no trabalho." />
       }
       keyOf={({ id }) => id}
       renderItem={(news) => <NewsCard news={news} />}
       empty={
-        <EmptyState
+        <NothingPublished
           icon="newspaper-variant-outline"
           title="Nenhuma notícia por enquanto"
-          message="Puxe a tela para baixo para atualizar."
+          load={list.load}
         />
       }
     />

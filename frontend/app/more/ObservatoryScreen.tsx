@@ -1,10 +1,10 @@
 import { indicatorSchema } from '@prumo/domain/models/fieldwork';
-import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { z } from 'zod';
 import { IndicatorCard } from '../../components/cards/fieldwork/IndicatorCard';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { useServerData } from '../../hooks/useServerData';
 import { serverSource } from '../../services/serverCache';
 
@@ -36,10 +36,10 @@ export function ObservatoryScreen() {
       groupOf={({ group }) => group}
       renderItem={(indicator) => <IndicatorCard indicator={indicator} />}
       empty={
-        <EmptyState
+        <NothingPublished
           icon="chart-box-outline"
           title="Nenhum indicador publicado"
-          message="Enquanto isso, consulte o SmartLab."
+          load={indicators}
         />
       }
     />

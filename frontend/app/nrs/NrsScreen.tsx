@@ -7,21 +7,10 @@ import { useState } from 'react';
 import { NrCard } from '../../components/cards/nrs/NrCard';
 import { OfflineNotice } from '../../components/cards/nrs/OfflineNotice';
 import { DownloadAllNrs } from '../../components/forms/nrs/DownloadAllNrs';
+import { NothingPublished } from '../../components/lists/NothingPublished';
 import { useNrListLoad } from '../../hooks/nrs/useNrListLoad';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../hooks/useAppStore';
-
-const NOTHING_FOUND = {
-  icon: 'magnify',
-  title: 'Nenhuma NR encontrada',
-  message: 'Busque pelo número, como 35, ou por uma palavra do título, como altura.',
-} as const;
-
-const NOTHING_PUBLISHED = {
-  icon: 'book-open-outline',
-  title: 'Nenhuma NR publicada',
-  message: 'Puxe a lista para baixo para atualizar.',
-} as const;
 
 export function NrsScreen() {
   const navigation = useAppNavigation();
@@ -45,7 +34,17 @@ export function NrsScreen() {
       renderItem={(entry) => (
         <NrCard entry={entry} onPress={() => navigation.navigate('NrReader', { nrId: entry.id })} />
       )}
-      empty={<EmptyState {...(published ? NOTHING_FOUND : NOTHING_PUBLISHED)} />}
+      empty={
+        published ? (
+          <EmptyState
+            icon="magnify"
+            title="Nenhuma NR encontrada"
+            message="Busque pelo número, como 35, ou por uma palavra do título, como altura."
+          />
+        ) : (
+          <NothingPublished icon="book-open-outline" title="Nenhuma NR publicada" load={load} />
+        )
+      }
     />
   );
 }

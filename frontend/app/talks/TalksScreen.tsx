@@ -35,7 +35,7 @@ export function TalksScreen({ navigation: { navigate } }: ScreenProps<'Talks'>) 
           message="O primeiro tema sai das enquetes deste mês."
           action={{
             label: 'Ir para a enquete',
-            icon: 'poll',
+            variant: 'outlined',
             onPress: () => navigate('Poll', undefined, { pop: true }),
           }}
         />

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Row } from '../layouts/Stack';
 import { AppText } from '../theme/AppText';
+import { Icon } from '../theme/Icon';
 import { RADIUS } from '../theme/tokens';
 import { Card } from './Card';
 
@@ -15,9 +17,12 @@ interface HeroCardProps {
 export function HeroCard({ label, title, children, onPress }: HeroCardProps) {
   return (
     <Card fill="brand" pressedFill="brandPressed" onPress={onPress} style={styles.hero}>
-      <AppText variant="overline" color="onBrand">
-        {label}
-      </AppText>
+      <Row>
+        <AppText variant="overline" color="onBrand" style={styles.label}>
+          {label}
+        </AppText>
+        {onPress && <Icon name="arrow-right" size={20} color="onBrand" />}
+      </Row>
       {title ? (
         <AppText variant="heading" color="onBrand">
           {title}
@@ -28,4 +33,7 @@ export function HeroCard({ label, title, children, onPress }: HeroCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ hero: { borderRadius: RADIUS.hero, padding: 22 } });
+const styles = StyleSheet.create({
+  hero: { borderRadius: RADIUS.hero, padding: 22 },
+  label: { flex: 1 },
+});

@@ -20,10 +20,11 @@ function greetingAt(hour: number) {
 function Greeting() {
   const now = useNow();
   const today = dayOf(now);
+  const day = now.getDate() === 1 ? '1º' : now.getDate();
   return (
     <PageTitle
       title={greetingAt(now.getHours())}
-      subtitle={`Hoje é ${weekdayName(today)}, ${now.getDate()} de ${monthName(today)}.`}
+      subtitle={`Hoje é ${weekdayName(today)}, ${day} de ${monthName(today)}.`}
       trailing={<IconAvatar icon="account-hard-hat-outline" size={48} />}
     />
   );

@@ -35,7 +35,10 @@ export function EsocialCalculatorScreen() {
   const { dateLabel, hint } = EVENTS[chosen.value];
   return (
     <Page>
-      <PageTitle title="Prazo do eSocial" subtitle="Veja até quando enviar um evento de SST." />
+      <PageTitle
+        title="Calculadora do eSocial"
+        subtitle="Veja até quando enviar um evento de SST."
+      />
       <Fieldset legend="1. Evento">
         <Stack gap="sm" role="radiogroup" aria-label="Evento">
           {esocialEventSchema.shape.type.options.map((type) => (

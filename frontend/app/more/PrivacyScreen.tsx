@@ -5,9 +5,9 @@ import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Prose } from '@prumo/ui/layouts/Prose';
 import manifest from '../../app.json';
 
-const TEXT = `O Prumo não tem cadastro e não pede nome, e-mail nem telefone. Cada instalação sorteia um código aleatório, que não diz quem você é.
+const TEXT = `O Prumo não tem cadastro e não pede nome, e-mail nem telefone. Cada instalação gera um código aleatório, que não identifica você.
 # O que fica só no aparelho
-Auditorias (local, auditor, respostas, notas, fotos e PDFs), registros de DDS, resultados de quiz e a sua assinatura. Um relatório só sai daqui quando você o compartilha, e as fotos perdem a localização ao serem anexadas. No iPhone, esses dados também entram no backup do aparelho, se você o mantiver ligado.
+Auditorias (local, auditor, respostas, notas, fotos e PDFs), registros de DDS, resultados de quiz e a validade do Premium. Um relatório só sai daqui quando você o compartilha, e as fotos perdem a localização ao serem anexadas. No iPhone, esses dados também entram no backup do aparelho, se você o mantiver ligado.
 # O que sai do aparelho
 - Seu voto na enquete, com o código da instalação, para valer uma só vez.
 - O número de cada CA consultado e os pedidos de conteúdo, como o texto de uma NR, sem o código.

@@ -10,7 +10,7 @@ const ABOUT: MenuRow = {
   screen: 'Privacy',
   icon: 'shield-lock-outline',
   title: 'Sobre e privacidade',
-  caption: 'O que sai do aparelho e o que fica',
+  caption: 'O que sai do aparelho',
 };
 
 export function SettingsScreen() {

@@ -22,7 +22,9 @@ export const moreScreens = (
       <RootStack.Screen name="Vacancies" component={VacanciesScreen} />
       <RootStack.Screen name="Observatory" component={ObservatoryScreen} />
     </RootStack.Group>
-    <RootStack.Screen name="Settings" component={SettingsScreen} />
-    <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+    <RootStack.Group screenOptions={{ title: 'Aplicativo' }}>
+      <RootStack.Screen name="Settings" component={SettingsScreen} />
+      <RootStack.Screen name="Privacy" component={PrivacyScreen} />
+    </RootStack.Group>
   </>
 );

@@ -28,9 +28,9 @@ export function PremiumScreen({ route: { params: lesson }, navigation }: ScreenP
   return (
     <>
       <Page load={active ? undefined : load}>
-        <PageTitle title="Premium" subtitle="Libera os cursos pagos. O resto é grátis." />
+        <PageTitle title="Premium" subtitle="Libera os cursos pagos. Todo o resto é grátis." />
         <HeroCard
-          label={active ? 'Sua assinatura' : 'Uma assinatura'}
+          label={active ? 'Sua assinatura' : 'Com o Premium'}
           title={active ? `Ativa até ${lastDay}` : 'Todos os cursos pagos'}
         >
           <DetailLine icon="check" color="onBrand" text="Texto das aulas mesmo sem sinal" />

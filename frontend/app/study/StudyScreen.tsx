@@ -1,9 +1,7 @@
 import { HeroCard } from '@prumo/ui/cards/HeroCard';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { Icon } from '@prumo/ui/theme/Icon';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
 import { usePremium } from '../../hooks/study/usePremium';
 import { useStudyPreload } from '../../hooks/study/useStudyPreload';
@@ -49,12 +47,7 @@ export function StudyScreen() {
         title="Teste o que você sabe"
         onPress={() => navigation.navigate('QuizSetup')}
       >
-        <Row>
-          <Stack grow>
-            <AppText color="onBrand">Questões no estilo dos concursos, corrigidas na hora.</AppText>
-          </Stack>
-          <Icon name="arrow-right" color="onBrand" />
-        </Row>
+        <AppText color="onBrand">Questões no estilo dos concursos, corrigidas na hora.</AppText>
       </HeroCard>
       <MenuRows rows={[...ROWS, premium]} />
     </Page>

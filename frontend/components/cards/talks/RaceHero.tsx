@@ -6,9 +6,7 @@ import type { AgendaTalk } from '@prumo/domain/rules/talkAgenda';
 import { whyThemeWon } from '@prumo/domain/rules/talkWording';
 import { DetailLine } from '@prumo/ui/cards/DetailLine';
 import { HeroCard } from '@prumo/ui/cards/HeroCard';
-import { Row } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { Icon } from '@prumo/ui/theme/Icon';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 
 interface RaceHeroProps {
@@ -31,12 +29,9 @@ export function RaceHero({ month, standings, talk, now, stale }: RaceHeroProps) 
         onPress={() => navigate('Talk', { month: talk.month }, { pop: true })}
       >
         <AppText color="onBrand">{whyThemeWon(talk)}</AppText>
-        <Row gap="xs">
-          <AppText variant="label" color="onBrand">
-            Ver a palestra
-          </AppText>
-          <Icon name="arrow-right" size={18} color="onBrand" />
-        </Row>
+        <AppText variant="label" color="onBrand">
+          Ver a palestra
+        </AppText>
       </HeroCard>
     );
   }

@@ -6,7 +6,11 @@ import {
   type LinkingOptions,
   NavigationContainer,
   type NavigatorScreenParams,
+  useNavigationState,
 } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { areaOf, type OpenPage } from '../components/navigation/areas';
+import { pagesAtAddress, startOfOpenArea } from '../components/navigation/pageHistory';
 import { SideMenu } from '../components/navigation/SideMenu';
 import { PATHS, type Routes } from '../hooks/useAdminNavigation';
 import { useIsWide } from '../hooks/useIsWide';
@@ -20,6 +24,7 @@ import { PageStack } from './PageStack';
 import { resourcePages } from './resources/resourcePages';
 import { talkPages } from './talks/talkPages';
 
+const TITLE = 'Painel do Prumo';
 const MENU_WIDTH = 280;
 
 type DrawerRoutes = { Pages: NavigatorScreenParams<Routes> };
@@ -29,12 +34,34 @@ const Drawer = createDrawerNavigator<DrawerRoutes>();
 const LINKING: LinkingOptions<DrawerRoutes> = {
   prefixes: [],
   config: { path: 'admin', screens: { Pages: { initialRouteName: 'Home', screens: PATHS } } },
+  getStateFromPath: pagesAtAddress,
 };
+
+const tabTitle = (_options: unknown, page?: OpenPage) =>
+  [page && areaOf(page)?.label, TITLE].filter(Boolean).join(' · ');
+
+interface WhileInOpenAreaProps {
+  pageKey: string;
+  children: ReactNode;
+}
+
+/** An area left behind is only a step to go back to, so it neither draws nor asks the server. */
+function WhileInOpenArea({ pageKey, children }: WhileInOpenAreaProps) {
+  const leftBehind = useNavigationState(({ routes }) =>
+    routes.slice(0, startOfOpenArea(routes)).some(({ key }) => key === pageKey),
+  );
+  return leftBehind ? null : children;
+}
 
 function Pages() {
   const contentStyle = { backgroundColor: useColors().page };
   return (
-    <PageStack.Navigator screenOptions={{ headerShown: false, contentStyle }}>
+    <PageStack.Navigator
+      screenOptions={{ headerShown: false, contentStyle }}
+      screenLayout={({ route, children }) => (
+        <WhileInOpenArea pageKey={route.key}>{children}</WhileInOpenArea>
+      )}
+    >
       <PageStack.Screen name="Home" component={HomePage} />
       <PageStack.Screen name="Password" component={PasswordPage} />
       {talkPages}
@@ -51,7 +78,7 @@ export function Navigation() {
   const wide = useIsWide();
   const { brand, brandPressed, scrim } = useColors();
   return (
-    <NavigationContainer linking={LINKING} documentTitle={{ enabled: false }}>
+    <NavigationContainer linking={LINKING} documentTitle={{ formatter: tabTitle }}>
       <Drawer.Navigator
         drawerContent={(props) => <SideMenu {...props} />}
         screenOptions={({ navigation }) => ({
@@ -65,7 +92,7 @@ export function Navigation() {
           overlayAccessibilityLabel: 'Fechar o menu',
           header: () => (
             <AppBar
-              title="Painel do Prumo"
+              title={TITLE}
               leading={
                 !wide && (
                   <IconButton

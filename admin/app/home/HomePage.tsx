@@ -8,7 +8,8 @@ import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import { z } from 'zod';
 import { UsageStatistics } from '../../components/cards/UsageStatistics';
-import { AREAS, openArea } from '../../components/navigation/areas';
+import { AREAS } from '../../components/navigation/areas';
+import { openArea } from '../../components/navigation/pageHistory';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 import { useServerData } from '../../hooks/useServerData';
 

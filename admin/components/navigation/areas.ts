@@ -1,5 +1,4 @@
 import type { IconName } from '@prumo/ui/theme/Icon';
-import { CommonActions } from '@react-navigation/native';
 import type { Routes } from '../../hooks/useAdminNavigation';
 
 /** A part of the admin, and the page that opens it. */
@@ -57,8 +56,28 @@ export const MENU: { title?: string; areas: Area[] }[] = [
   },
 ];
 
-/** Leaves only the home page under the area's own, so that going back never walks through old ones. */
-export function openArea({ page }: Area) {
-  const routes = page === AREAS.home.page ? [page] : [AREAS.home.page, page];
-  return CommonActions.reset({ routes: [{ name: 'Pages', state: { routes } }] });
+const ALL_AREAS = [AREAS.password, ...MENU.flatMap(({ areas }) => areas)];
+
+/** The list that each form is opened from. */
+const LISTS: Record<string, keyof Routes> = {
+  Poll: 'Polls',
+  Talk: 'Talks',
+  Nr: 'Nrs',
+  NrImport: 'Nrs',
+  Checklist: 'Checklists',
+  Record: 'Records',
+  CsvImport: 'Records',
+  CaImport: 'CaRecords',
+};
+
+export interface OpenPage {
+  name: string;
+  params?: object;
+}
+
+export function areaOf({ name, params }: OpenPage) {
+  const resource = params && 'resource' in params ? params.resource : undefined;
+  if (name === 'CsvImport' && resource === 'checklist-items') return AREAS.checklists;
+  const list = LISTS[name] ?? name;
+  return ALL_AREAS.find(({ page }) => page.name === list && page.params?.resource === resource);
 }

@@ -17,8 +17,8 @@ const option = (letter: string, example: string): CsvColumn => ({
 });
 
 const topic = (example: string): CsvColumn => ({
-  label: 'Assunto',
-  aliases: ['Tema', 'Tópico', 'Categoria', 'Matéria', 'Disciplina'],
+  label: 'Tema',
+  aliases: ['Assunto', 'Tópico', 'Categoria', 'Matéria', 'Disciplina'],
   example,
 });
 

@@ -53,7 +53,7 @@ test('an editor corrects an exam’s file, and imports it once', async ({ admin,
   await expect(summary(admin)).toHaveText(/2 linhas novas.*1 anulada/);
   await admin.button('Importar 2 questões').click();
   await expect(admin.text('Preencha este campo.')).toBeVisible();
-  await admin.field('Assunto padrão').fill('Ruído');
+  await admin.field('Tema padrão').fill('Ruído');
   await admin.review('csv-choices');
   await admin.text('Qual EPI protege tudo?').scrollIntoViewIfNeeded();
   await admin.review('csv-rows');

@@ -76,7 +76,7 @@ function withTopic(resource: StudyCsvResource, records: StudyRecord[], defaultTo
   if (!topicSchema || !records.some(lacksTopic)) return records;
   const { data: topic, error } = topicSchema.safeParse(defaultTopic);
   if (error) {
-    const cause = `Há linhas sem assunto. Assunto padrão: ${error.issues[0]?.message}`;
+    const cause = `Há linhas sem tema. Tema padrão: ${error.issues[0]?.message}`;
     throw new Refusal('invalid_request', cause);
   }
   return records.map((record) => (lacksTopic(record) ? { ...record, topic } : record));

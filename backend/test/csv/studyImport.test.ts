@@ -86,10 +86,7 @@ test('a bank’s file takes a default topic, and loses only its annulled questio
     withoutTopic: 1,
   });
   const unasked = await uploadCsv(server, 'questions', file);
-  expect([unasked.status, unasked.body.message]).toEqual([
-    400,
-    expect.stringMatching(/sem assunto/),
-  ]);
+  expect([unasked.status, unasked.body.message]).toEqual([400, expect.stringMatching(/sem tema/)]);
 
   await uploadCsv(server, 'questions', file, { defaultTopic: ' Geral ', publish: true });
   expect((await server.get('/quiz')).body).toMatchObject([

@@ -49,15 +49,15 @@ export function StudyCsvImport({ resource }: StudyCsvImportProps) {
       title={`Importar ${many}`}
       csv={csv}
       saveLabel={newCount ? `${verb} ${countOf(newCount, one, many)}` : undefined}
-      fieldProblem={submitted && topicError ? 'Confira o assunto padrão.' : undefined}
+      fieldProblem={submitted && topicError ? 'Confira o tema padrão.' : undefined}
       onSave={submit}
     >
       {newCount ? (
         <Fieldset legend="2. Como salvar">
           {withoutTopic > 0 && (
             <TextField
-              label="Assunto padrão"
-              hint={`Vale para ${countOf(withoutTopic, one, many)} sem assunto no arquivo.`}
+              label="Tema padrão"
+              hint={`Vale para ${countOf(withoutTopic, one, many)} sem tema no arquivo.`}
               value={defaultTopic}
               error={submitted ? topicError : undefined}
               onChange={setDefaultTopic}

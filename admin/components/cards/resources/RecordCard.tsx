@@ -3,6 +3,7 @@ import { StatusChip, type StatusChipProps } from '@prumo/ui/cards/StatusChip';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
 import type { IconName } from '@prumo/ui/theme/Icon';
+import { useIsWide } from '../../../hooks/useIsWide';
 import type { SavedRecord, Timing } from '../../../resources/describeResource';
 
 const CHIPS: Record<Timing | 'draft' | 'published', StatusChipProps> = {
@@ -20,16 +21,18 @@ interface RecordCardProps {
 
 export function RecordCard({ record, icon, onPress }: RecordCardProps) {
   const { title, caption, published, timing = 'published' } = record;
+  const wide = useIsWide();
   const chip = (
     <Stack>
       <StatusChip {...CHIPS[published ? timing : 'draft']} />
     </Stack>
   );
   return (
-    <RowCard icon={icon} title={title} trailing={chip} onPress={onPress}>
+    <RowCard icon={icon} title={title} trailing={wide ? chip : undefined} onPress={onPress}>
       <AppText color="muted" numberOfLines={1}>
         {caption}
       </AppText>
+      {!wide && chip}
     </RowCard>
   );
 }

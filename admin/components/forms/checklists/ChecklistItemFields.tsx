@@ -21,8 +21,8 @@ export function ChecklistItemFields({ control, index }: ChecklistItemFieldsProps
         label="Item da NR"
         hint='Como 35.4.1, 35.3.1 "b" ou Anexo II 3.1.'
       />
-      <Row style={styles.infraction}>
-        <Stack grow>
+      <Row wrap style={styles.infraction}>
+        <Stack grow style={styles.half}>
           <FormText
             control={control}
             name={`${item}.infractionCode`}
@@ -31,7 +31,7 @@ export function ChecklistItemFields({ control, index }: ChecklistItemFieldsProps
             nullable
           />
         </Stack>
-        <Stack grow>
+        <Stack grow style={styles.half}>
           <FormNumber
             control={control}
             name={`${item}.infractionGrade`}
@@ -44,4 +44,7 @@ export function ChecklistItemFields({ control, index }: ChecklistItemFieldsProps
   );
 }
 
-const styles = StyleSheet.create({ infraction: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  infraction: { alignItems: 'flex-start' },
+  half: { minWidth: 180 },
+});

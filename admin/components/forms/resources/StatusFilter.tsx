@@ -1,6 +1,7 @@
 import type { RecordStatus } from '@prumo/domain/dtos/resources';
 import { ChoiceCard } from '@prumo/ui/cards/ChoiceCard';
 import { Row } from '@prumo/ui/layouts/Stack';
+import { StyleSheet } from 'react-native';
 
 const CHOICES: [RecordStatus, string][] = [
   ['all', 'Todos'],
@@ -15,7 +16,7 @@ interface StatusFilterProps {
 
 export function StatusFilter({ value, onChange }: StatusFilterProps) {
   return (
-    <Row gap="sm" role="radiogroup" aria-label="Situação">
+    <Row wrap gap="sm" role="radiogroup" aria-label="Situação" style={styles.choices}>
       {CHOICES.map(([status, title]) => (
         <ChoiceCard
           key={status}
@@ -27,3 +28,5 @@ export function StatusFilter({ value, onChange }: StatusFilterProps) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ choices: { flexShrink: 1 } });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { asFailure, type Failure } from '../services/serverClient';
 
 /** Runs work that the server may refuse, keeping its progress and its failure for the page to show. */
@@ -13,5 +13,6 @@ export function useAttempt() {
     setBusy(false);
   }
 
-  return { attempt, busy, failure, clearFailure: () => setFailure(undefined) };
+  const clearFailure = useCallback(() => setFailure(undefined), []);
+  return { attempt, busy, failure, clearFailure };
 }

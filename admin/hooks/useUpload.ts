@@ -26,8 +26,9 @@ export function useUpload<Reply>(path: string, schema: z.ZodType<Reply>, limit: 
     if (chosen.size > limit.maxBytes) throw new Refusal('too_large', limit.whenLarger);
     const form = new FormData();
     form.append('file', chosen);
-    setUpload(schema.parse(await write('POST', path, form)));
+    return schema.parse(await write('POST', path, form));
   }
 
-  return { file, choose, send: () => file && attempt(() => post(file)), busy, failure, upload };
+  const send = () => file && attempt(() => post(file).then(setUpload));
+  return { file, choose, send, post, busy, failure, upload };
 }

@@ -1,4 +1,5 @@
 import { makeNrPdf } from '../../backend/test/support/nrPdf';
+import { correctNrText, nrItem, publishNrText } from '../../backend/test/support/nrTexts';
 import { expect, test } from '../support/journey';
 
 const BODY = [
@@ -74,6 +75,33 @@ test('an editor’s upload reaches the phone’s badge, and keeps the editor’s
   await expect(phone.frameLocator('iframe').locator('body')).toContainText(
     /Exemplo de proteção.*Exemplo de item novo/s,
   );
+});
+
+test('an upload that meets a colleague’s correction keeps the work of both', async ({
+  admin,
+  server,
+}) => {
+  await publishNrText(server, 'NR-35', nrItem('35.1.1', 'Exemplo de protecão.'), {
+    publishedOn: '2025-05-16',
+  });
+  await admin.openArea('NRs');
+  await admin.button('Importar PDF').click();
+  await upload(
+    admin,
+    await makeNrPdf({ body: [BODY[0], '35.1.1 Exemplo de protecão.', '35.1.2 Exemplo nvo.'] }),
+  );
+  await admin.frameLocator('iframe').getByText('Exemplo nvo.').click();
+  await admin.field('Marcação de 35.1.2').fill(nrItem('35.1.2', 'Exemplo novo.'));
+  await admin.field('Resumo do alerta').fill('Resumo de exemplo');
+
+  await correctNrText(server, 'NR-35', nrItem('35.1.1', 'Exemplo de proteção.'));
+  await admin.button('Publicar').click();
+  await expect(admin.text(/^A NR mudou enquanto você conferia/)).toBeVisible({ timeout: 60_000 });
+  await publish(admin);
+  expect((await server.get('/nrs/NR-35')).body).toMatchObject({
+    bodyMarkup: expect.stringMatching(/Exemplo de proteção.*Exemplo novo/s),
+    changes: [{ summary: 'Resumo de exemplo' }],
+  });
 });
 
 test('a future text is scheduled, reworded and discarded', async ({ admin, server }) => {

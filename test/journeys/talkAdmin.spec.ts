@@ -34,6 +34,7 @@ test('an editor plans weeks ahead, watches the votes and corrects a misspelling'
 
   await admin.button('Desfazer minhas alterações').click();
   await expect(themeRow(admin, 1).name).toHaveValue('Ergonmia');
+  await expect(admin.text(/^A enquete já tem votos: não é possível/)).toBeHidden();
   for (const locked of ['Remover Tema 1', 'Adicionar tema', 'Excluir registro']) {
     await expect(admin.button(locked)).toBeHidden();
   }

@@ -3,13 +3,13 @@ import {
   CA_EXPORT_TOO_LARGE,
   caImportReportSchema,
 } from '@prumo/domain/dtos/caBase';
-import { Notice } from '@prumo/ui/feedback/Notice';
-import { Button, ButtonRow } from '@prumo/ui/fields/Button';
+import { Button } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { AppText } from '@prumo/ui/theme/AppText';
 import { CaImportOutcome } from '../../components/cards/CaImportOutcome';
 import { FilePicker } from '../../components/forms/FilePicker';
+import { ActionBar } from '../../components/layouts/ActionBar';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 import { useUpload } from '../../hooks/useUpload';
 
@@ -33,25 +33,25 @@ export function CaImportPage({ navigation }: PageProps<'CaImport'>) {
     );
   }
   return (
-    <Page>
-      <PageTitle title="Importar CAs" subtitle="O arquivo substitui a base inteira." />
-      <AppText variant="reading">
-        Envie a exportação do CAEPI como o Ministério do Trabalho a publica, compactada ou não:
-        tgg_export_caepi ou RelatorioCA. As consultas continuam durante a importação, e um arquivo
-        recusado não altera nada.
-      </AppText>
-      <FilePicker label="Escolher o arquivo" file={file} disabled={busy} onChange={choose} />
-      {failure && <Notice tone="error" message={failure.message} />}
-      <ButtonRow>
-        <Button variant="outlined" label="Cancelar" disabled={busy} onPress={navigation.goBack} />
-        <Button
-          icon="database-import-outline"
-          label={busy ? 'Enviando e importando…' : 'Importar'}
-          busy={busy}
-          disabled={!file}
-          onPress={send}
-        />
-      </ButtonRow>
-    </Page>
+    <>
+      <Page>
+        <PageTitle title="Importar CAs" subtitle="O arquivo substitui a base inteira." />
+        <AppText variant="reading">
+          Envie a exportação do CAEPI como o Ministério do Trabalho a publica, compactada ou não:
+          tgg_export_caepi ou RelatorioCA. As consultas continuam durante a importação, e um arquivo
+          recusado não altera nada.
+        </AppText>
+        <FilePicker label="Escolher o arquivo" file={file} disabled={busy} onChange={choose} />
+      </Page>
+      <ActionBar
+        problem={failure?.message}
+        action={{
+          label: busy ? 'Enviando e importando…' : 'Importar',
+          busy,
+          disabled: !file,
+          onPress: send,
+        }}
+      />
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import { searchNrs } from '@prumo/domain/rules/nrSearch';
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
+import { Button } from '@prumo/ui/fields/Button';
 import { SearchBar } from '@prumo/ui/fields/SearchBar';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
@@ -19,6 +20,13 @@ export function NrsPage({ navigation }: PageProps<'Nrs'>) {
           <PageTitle
             title="NRs"
             subtitle="Importe o PDF do Ministério, ou abra uma norma para corrigir o texto."
+            trailing={
+              <Button
+                icon="file-upload-outline"
+                label="Importar PDF"
+                onPress={() => navigation.navigate('NrImport')}
+              />
+            }
           />
           <SearchBar label="Buscar por número ou título" value={search} onChange={setSearch} />
         </>
@@ -35,7 +43,6 @@ export function NrsPage({ navigation }: PageProps<'Nrs'>) {
           message="Busque de outro jeito, ou importe o PDF da norma."
         />
       }
-      add={{ label: 'Importar PDF', onPress: () => navigation.navigate('NrImport') }}
     />
   );
 }

@@ -1,8 +1,5 @@
-import { Notice } from '@prumo/ui/feedback/Notice';
 import { useToast } from '@prumo/ui/feedback/Toast';
-import { Button, ButtonRow } from '@prumo/ui/fields/Button';
 import { DeleteButton } from '@prumo/ui/fields/DeleteButton';
-import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -10,6 +7,7 @@ import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-f
 import { useAdminNavigation } from '../../hooks/useAdminNavigation';
 import { useAttempt } from '../../hooks/useAttempt';
 import { UnsavedGuard } from '../navigation/UnsavedGuard';
+import { ActionBar } from './ActionBar';
 
 interface FormPageProps<Typed extends FieldValues, Valid> {
   title: string;
@@ -30,8 +28,8 @@ export function FormPage<Typed extends FieldValues, Valid>(props: FormPageProps<
   const { saveLabel = 'Salvar', savedMessage = 'Alterações salvas.' } = props;
   const navigation = useAdminNavigation();
   const toast = useToast();
-  const { attempt, busy, failure } = useAttempt();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { attempt, busy, failure, clearFailure } = useAttempt();
+  const { isDirty, isSubmitted, errors } = useFormState({ control: form.control });
   const [outcome, setOutcome] = useState<string>();
 
   // After a render, so that the guard has let go by then.
@@ -40,6 +38,11 @@ export function FormPage<Typed extends FieldValues, Valid>(props: FormPageProps<
     toast(outcome, 'success');
     navigation.goBack();
   }, [outcome, navigation, toast]);
+
+  // A form that was reset no longer holds what the server refused.
+  useEffect(() => {
+    if (!isSubmitted) clearFailure();
+  }, [isSubmitted, clearFailure]);
 
   const finishWith = (work: () => Promise<unknown>, message: string) =>
     attempt(() => work().then(() => setOutcome(message)));
@@ -60,13 +63,7 @@ export function FormPage<Typed extends FieldValues, Valid>(props: FormPageProps<
         <PageTitle title={title} subtitle={subtitle} trailing={deleteButton} />
         {children}
       </Page>
-      <BottomBar>
-        {problem ? <Notice tone="error" message={problem} /> : null}
-        <ButtonRow>
-          <Button variant="outlined" label="Cancelar" onPress={navigation.goBack} />
-          <Button icon="check" label={saveLabel} busy={busy} onPress={submit} />
-        </ButtonRow>
-      </BottomBar>
+      <ActionBar problem={problem} action={{ label: saveLabel, busy, onPress: submit }} />
       <UnsavedGuard unsaved={isDirty && !outcome} />
     </>
   );

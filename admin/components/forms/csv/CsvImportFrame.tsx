@@ -1,14 +1,13 @@
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { Spinner } from '@prumo/ui/feedback/Spinner';
-import { Button, ButtonRow } from '@prumo/ui/fields/Button';
-import { BottomBar } from '@prumo/ui/layouts/BottomBar';
+import { Button } from '@prumo/ui/fields/Button';
 import { Fieldset } from '@prumo/ui/layouts/Fieldset';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import type { ReactNode } from 'react';
 import type { CsvImport } from '../../../hooks/csv/useCsvImport';
-import { useAdminNavigation } from '../../../hooks/useAdminNavigation';
 import { saveCsvTemplate } from '../../../services/saveCsvTemplate';
+import { ActionBar } from '../../layouts/ActionBar';
 import { CsvPreviewList } from '../../lists/csv/CsvPreviewList';
 import { CsvProblemList } from '../../lists/csv/CsvProblemList';
 import { FilePicker } from '../FilePicker';
@@ -33,7 +32,6 @@ interface CsvImportFrameProps {
 export function CsvImportFrame(props: CsvImportFrameProps) {
   const { title, csv, saveLabel, fieldProblem, onSave, children } = props;
   const { resource, file, waiting, preview, refusal } = csv;
-  const navigation = useAdminNavigation();
   const ready = preview?.problems.length === 0;
   const choosing = ready || DESTINATION_FAULTS.includes(refusal?.code ?? '');
   const mayRetry = refusal && !choosing && !FILE_FAULTS.includes(refusal.code);
@@ -77,24 +75,15 @@ export function CsvImportFrame(props: CsvImportFrameProps) {
         {preview &&
           (ready ? <CsvPreviewList preview={preview} /> : <CsvProblemList preview={preview} />)}
       </Page>
-      <BottomBar>
-        {problem ? <Notice tone="error" message={problem} /> : null}
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            label="Cancelar"
-            disabled={csv.saving}
-            onPress={navigation.goBack}
-          />
-          <Button
-            icon="check"
-            label={(ready && saveLabel) || 'Importar'}
-            disabled={!ready || !saveLabel || waiting}
-            busy={csv.saving}
-            onPress={onSave}
-          />
-        </ButtonRow>
-      </BottomBar>
+      <ActionBar
+        problem={problem}
+        action={{
+          label: (ready && saveLabel) || 'Importar',
+          disabled: !ready || !saveLabel || waiting,
+          busy: csv.saving,
+          onPress: onSave,
+        }}
+      />
     </>
   );
 }

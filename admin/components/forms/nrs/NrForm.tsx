@@ -4,19 +4,19 @@ import { formatDay } from '@prumo/domain/rules/dates';
 import { FormSwitch, FormText } from '@prumo/ui/fields/formFields';
 import { Fieldset } from '@prumo/ui/layouts/Fieldset';
 import type { ComponentProps, ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { FormPage } from '../../layouts/FormPage';
 import { AlertFields } from './AlertFields';
 import { CorrectionsField } from './CorrectionsField';
 
 interface NrFormProps extends Pick<ComponentProps<typeof FormPage>, 'title' | 'removal'> {
   draft: NrDraft;
-  save: (edit: NrEdit) => Promise<unknown>;
+  save: (edit: NrEdit, form: UseFormReturn<NrEdit>) => Promise<unknown>;
   /** Notices that go above the text. */
   children: ReactNode;
 }
 
-export function NrForm({ draft, children, ...page }: NrFormProps) {
+export function NrForm({ draft, save, children, ...page }: NrFormProps) {
   const form = useForm({ resolver: zodResolver(nrEditSchema), defaultValues: draft.edit });
   const { control } = form;
   const waits = draft.stage === 'waiting';
@@ -25,6 +25,7 @@ export function NrForm({ draft, children, ...page }: NrFormProps) {
       {...page}
       subtitle={`${draft.portaria} · D.O.U. de ${formatDay(draft.publishedOn)}`}
       form={form}
+      save={(edit) => save(edit, form)}
       saveLabel={waits ? 'Agendar' : 'Publicar'}
       savedMessage={`${draft.nrId} ${waits ? 'agendada' : 'publicada'}.`}
     >

@@ -1,6 +1,11 @@
-import type { NrUpload, NrWarning } from '@prumo/domain/dtos/nrEditing';
+import { Refusal } from '@prumo/domain/dtos/errors';
+import type { NrEdit, NrUpload, NrWarning } from '@prumo/domain/dtos/nrEditing';
+import { carryNrEdit } from '@prumo/domain/rules/nrEdits';
 import { Notice } from '@prumo/ui/feedback/Notice';
+import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useServerWrite } from '../../../hooks/useServerWrite';
+import { asFailure } from '../../../services/serverClient';
 import { NrForm } from './NrForm';
 
 const WARNINGS: Record<NrWarning, string> = {
@@ -15,19 +20,33 @@ const WARNINGS: Record<NrWarning, string> = {
     'Há um texto agendado, que não é mais novo que este e vai substituí-lo. Depois de publicar, abra a NR para conferi-lo.',
 };
 
+const COMPARED_AGAIN =
+  'A NR mudou enquanto você conferia, e o arquivo foi comparado de novo. O que você digitou foi mantido: confira e publique outra vez.';
+const PUBLISHED_MEANWHILE =
+  'Este texto foi publicado enquanto você conferia. Para aplicar suas correções, abra a NR em outra aba e copie-as daqui.';
+
 interface UploadedNrFormProps {
-  upload: Extract<NrUpload, { unchanged: false }>;
+  firstReading: Extract<NrUpload, { unchanged: false }>;
+  readAgain: () => Promise<NrUpload>;
 }
 
-export function UploadedNrForm({ upload }: UploadedNrFormProps) {
-  const { id, draft, warnings, droppedCorrections } = upload;
+export function UploadedNrForm({ firstReading, readAgain }: UploadedNrFormProps) {
+  const [{ id, draft, warnings, droppedCorrections }, setReading] = useState(firstReading);
   const write = useServerWrite();
+
+  const publish = (edit: NrEdit, form: UseFormReturn<NrEdit>) =>
+    write('POST', `/nr-uploads/${id}/publication`, edit).catch(async (error: unknown) => {
+      if (asFailure(error).code !== 'edit_conflict') throw error;
+      const reading = await readAgain();
+      if (reading.unchanged) throw new Refusal('edit_conflict', PUBLISHED_MEANWHILE);
+      setReading(reading);
+      const carried = carryNrEdit(form.getValues(), draft.edit, reading.draft.edit);
+      form.reset(carried, { keepDefaultValues: true, keepIsSubmitted: true });
+      throw new Refusal('edit_conflict', COMPARED_AGAIN);
+    });
+
   return (
-    <NrForm
-      title={`Conferir a ${draft.nrId}`}
-      draft={draft}
-      save={(values) => write('POST', `/nr-uploads/${id}/publication`, values)}
-    >
+    <NrForm title={`Conferir a ${draft.nrId}`} draft={draft} save={publish}>
       {draft.alerts === 'if_change' && (
         <Notice icon="file-compare" message={`O que este arquivo muda: ${draft.edit.summary}.`} />
       )}

@@ -1,8 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { IconButton } from '../fields/IconButton';
-import { AppText } from '../theme/AppText';
-import { BottomBar } from './BottomBar';
-import { Row } from './Stack';
+import { StepperBar } from './StepperBar';
 
 export interface PagingBarProps {
   page: number;
@@ -16,26 +12,14 @@ export function PagingBar({ page, total, pageSize, onChange }: PagingBarProps) {
   const lastPage = Math.max(page, Math.ceil(total / pageSize));
   if (lastPage === 1) return null;
   return (
-    <BottomBar>
-      <Row gap="xl" style={styles.row}>
-        <IconButton
-          icon="chevron-left"
-          label="Página anterior"
-          tonal
-          disabled={page === 1}
-          onPress={() => onChange(page - 1)}
-        />
-        <AppText variant="label">{`Página ${page} de ${lastPage}`}</AppText>
-        <IconButton
-          icon="chevron-right"
-          label="Próxima página"
-          tonal
-          disabled={page === lastPage}
-          onPress={() => onChange(page + 1)}
-        />
-      </Row>
-    </BottomBar>
+    <StepperBar
+      label={`Página ${page} de ${lastPage}`}
+      back={{ label: 'Página anterior', disabled: page === 1, onPress: () => onChange(page - 1) }}
+      forward={{
+        label: 'Próxima página',
+        disabled: page === lastPage,
+        onPress: () => onChange(page + 1),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ row: { justifyContent: 'center' } });

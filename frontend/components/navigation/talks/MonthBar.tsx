@@ -1,8 +1,5 @@
 import { monthLabel } from '@prumo/domain/rules/talkWording';
-import { IconButton } from '@prumo/ui/fields/IconButton';
-import { BottomBar } from '@prumo/ui/layouts/BottomBar';
-import { Row, Stack } from '@prumo/ui/layouts/Stack';
-import { AppText } from '@prumo/ui/theme/AppText';
+import { StepperBar } from '@prumo/ui/layouts/StepperBar';
 
 interface MonthBarProps {
   month: string;
@@ -19,16 +16,10 @@ export function MonthBar({ month, earlier, later, onChange }: MonthBarProps) {
     onPress: () => other && onChange(other),
   });
   return (
-    <BottomBar>
-      <Row>
-        <IconButton tonal icon="chevron-left" label="Mês anterior" {...goingTo(earlier)} />
-        <Stack grow>
-          <AppText variant="label" centered accessibilityLiveRegion="polite">
-            {monthLabel(month)}
-          </AppText>
-        </Stack>
-        <IconButton tonal icon="chevron-right" label="Próximo mês" {...goingTo(later)} />
-      </Row>
-    </BottomBar>
+    <StepperBar
+      label={monthLabel(month)}
+      back={{ label: 'Mês anterior', ...goingTo(earlier) }}
+      forward={{ label: 'Próximo mês', ...goingTo(later) }}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { AboveTabBar } from '@prumo/ui/layouts/useScrollFrame';
+import { AboveTabBar } from '@prumo/ui/layouts/useBottomInset';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/navigation/TabBar';
 import { useNrAnnouncements } from '../hooks/nrs/useNrAnnouncements';

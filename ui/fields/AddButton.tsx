@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
-import { useBottomInset } from '../layouts/useScrollFrame';
+import { useBottomInset } from '../layouts/useBottomInset';
 import { SPACE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 

@@ -2,7 +2,8 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { CONTENT_COLUMN, useBottomInset } from './useScrollFrame';
+import { useBottomInset } from './useBottomInset';
+import { CONTENT_COLUMN } from './useScrollFrame';
 
 /** Goes after a page, and keeps its main action under the thumb while the page scrolls. */
 export function BottomBar({ children }: PropsWithChildren) {

@@ -1,17 +1,8 @@
-import { createContext, useContext } from 'react';
 import { RefreshControl } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LoadState } from '../feedback/LoadFallback';
 import { CONTENT_WIDTH, SPACE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-
-/** True where a tab bar already keeps pages clear of the phone's home bar. */
-export const AboveTabBar = createContext(false);
-
-export function useBottomInset() {
-  const { bottom } = useSafeAreaInsets();
-  return useContext(AboveTabBar) ? 0 : bottom;
-}
+import { useBottomInset } from './useBottomInset';
 
 export const CONTENT_COLUMN = {
   width: '100%',

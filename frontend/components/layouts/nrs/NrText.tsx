@@ -1,6 +1,6 @@
 import { IconButton } from '@prumo/ui/fields/IconButton';
 import { Stack } from '@prumo/ui/layouts/Stack';
-import { useBottomInset } from '@prumo/ui/layouts/useScrollFrame';
+import { useBottomInset } from '@prumo/ui/layouts/useBottomInset';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';

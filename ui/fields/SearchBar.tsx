@@ -10,10 +10,9 @@ interface SearchBarProps {
   value: string;
   autoFocus?: boolean;
   onChange: (text: string) => void;
-  onSubmit?: () => void;
 }
 
-export function SearchBar({ label, value, autoFocus, onChange, onSubmit }: SearchBarProps) {
+export function SearchBar({ label, value, autoFocus, onChange }: SearchBarProps) {
   const colors = useColors();
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: colors.pressed }]}>
@@ -30,7 +29,6 @@ export function SearchBar({ label, value, autoFocus, onChange, onSubmit }: Searc
         maxLength={100}
         value={value}
         onChangeText={onChange}
-        onSubmitEditing={onSubmit}
         style={[styles.input, { color: colors.text }]}
       />
       {value ? (

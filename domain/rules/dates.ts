@@ -96,6 +96,10 @@ export const formatDay = (day: string) => day.split('-').reverse().join('/');
 /** dd/MM. */
 export const formatShortDay = (day: string) => formatDay(day).slice(0, 5);
 
+/** dd/MM/yyyy of an instant, in the device's zone. */
+export const formatLocalDay = (instant: Date | string | number) =>
+  formatDay(dayOf(new Date(instant)));
+
 /** The day that d/M/yyyy names, or null when there is no such day. */
 export function parseDay(text: string): string | null {
   if (!/^\d{1,2}\/\d{1,2}\/\d{4}$/.test(text)) return null;

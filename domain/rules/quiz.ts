@@ -1,6 +1,6 @@
 import type { QuizAttempt } from '../models/quizAttempt';
 import type { Question } from '../models/study';
-import { dayOf, formatDay, timeOf } from './dates';
+import { formatLocalDay, timeOf } from './dates';
 import { wholePercent } from './percent';
 import { countOf } from './text';
 
@@ -46,5 +46,5 @@ export const scorePercent = ({ score, questionIds }: QuizAttempt) =>
 
 export function finishedLabel({ finishedAt }: QuizAttempt) {
   const instant = new Date(finishedAt);
-  return `${formatDay(dayOf(instant))} às ${timeOf(instant)}`;
+  return `${formatLocalDay(instant)} às ${timeOf(instant)}`;
 }

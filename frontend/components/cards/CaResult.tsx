@@ -1,5 +1,5 @@
 import { CA_DATA_FRESH_DAYS, caStatusOn, isCaDataOld } from '@prumo/domain/rules/ca';
-import { brasiliaDayOf, dayOf, formatDay } from '@prumo/domain/rules/dates';
+import { brasiliaDayOf, formatLocalDay } from '@prumo/domain/rules/dates';
 import { CaDetails } from '@prumo/ui/cards/CaDetails';
 import { RowCard } from '@prumo/ui/cards/RowCard';
 import { Notice } from '@prumo/ui/feedback/Notice';
@@ -51,7 +51,7 @@ export function CaResult({ lookup: { ca, savedAt, problem } }: CaResultProps) {
         <Notice
           tone="muted"
           icon={trouble?.icon ?? 'history'}
-          message={`${trouble?.title ?? 'Atualizando'}. Resultado salvo em ${formatDay(dayOf(new Date(savedAt)))}.`}
+          message={`${trouble?.title ?? 'Atualizando'}. Resultado salvo em ${formatLocalDay(savedAt)}.`}
         />
       )}
       {isCaDataOld(ca.dataDate, today) && (

@@ -1,5 +1,5 @@
 import type { Course } from '@prumo/domain/models/study';
-import { dayOf, formatDay } from '@prumo/domain/rules/dates';
+import { formatLocalDay } from '@prumo/domain/rules/dates';
 import { isLocked, isPremium } from '@prumo/domain/rules/premium';
 import { useEffect } from 'react';
 import { acceptRenewal } from '../../store/study/purchases';
@@ -14,7 +14,7 @@ export function usePremium() {
   useEffect(() => dispatch(acceptRenewal()), [dispatch, now]);
   return {
     active: isPremium(premiumUntil, now),
-    lastDay: premiumUntil && formatDay(dayOf(new Date(premiumUntil))),
+    lastDay: premiumUntil && formatLocalDay(premiumUntil),
     locks: (course: Course) => isLocked(course, premiumUntil, now),
   };
 }

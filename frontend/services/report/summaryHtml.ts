@@ -1,5 +1,5 @@
 import { formatScore } from '@prumo/domain/rules/audit';
-import { dayOf, formatDay, timeOf } from '@prumo/domain/rules/dates';
+import { formatDay, formatLocalDay, timeOf } from '@prumo/domain/rules/dates';
 import {
   type Finding,
   formatGrade,
@@ -26,7 +26,7 @@ export function identificationHtml({ audit, code }: Report, issuedAt: Date) {
       <tr>
         ${fact('Auditor', audit.auditor || 'Não informado')}
         ${fact('Checklist', `${audit.nrId}, versão ${audit.checklistVersion}`)}
-        ${fact('Emitido em', `${formatDay(dayOf(issuedAt))}, ${timeOf(issuedAt)}`)}
+        ${fact('Emitido em', `${formatLocalDay(issuedAt)}, ${timeOf(issuedAt)}`)}
       </tr>
     </table>`;
 }

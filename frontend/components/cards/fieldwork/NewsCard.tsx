@@ -1,5 +1,5 @@
 import type { News } from '@prumo/domain/models/fieldwork';
-import { dayOf, formatDay } from '@prumo/domain/rules/dates';
+import { formatLocalDay } from '@prumo/domain/rules/dates';
 import { Card } from '@prumo/ui/cards/Card';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
@@ -19,7 +19,7 @@ export function NewsCard({ news, brief }: NewsCardProps) {
       <Row>
         <Stack gap="xs" grow>
           <AppText variant="captionBold" color="primary">
-            {formatDay(dayOf(new Date(news.publishedAt)))}
+            {formatLocalDay(news.publishedAt)}
           </AppText>
           <AppText variant="title">{news.title}</AppText>
         </Stack>

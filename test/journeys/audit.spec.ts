@@ -6,13 +6,13 @@ import {
   exportPdf,
   fillRemark,
   finish,
-  onStoredFiles,
   openAudit,
   QUICK_CHECKLIST,
   relaunchOnceSaved,
   startAudit,
 } from '../support/audits';
 import { expect, test } from '../support/journey';
+import { onStoredFiles } from '../support/storedFiles';
 
 test('check 1: a fresh install has no audits and offers a new one', async ({ phone }) => {
   await phone.openTab('Auditorias');

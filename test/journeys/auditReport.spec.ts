@@ -17,9 +17,7 @@ import { cameraPhoto, isUpright } from '../support/photos';
 test('check 4: with no signal, an audit is shared as a PDF of its findings and their photos', async ({
   phone,
 }) => {
-  await expect
-    .poll(() => phone.storedFiles('server-cache'))
-    .toContain('server-cache/checklists.json');
+  await phone.expectStored('server-cache/checklists.json');
   await phone.goOffline();
   await phone.reload();
   await startAudit(phone, { auditor: 'Técnica de exemplo' });

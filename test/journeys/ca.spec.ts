@@ -15,11 +15,8 @@ async function lookUp(phone, number) {
 }
 
 async function upload(admin, buffer) {
-  const chooser = admin.waitForEvent('filechooser');
-  await admin.button('Escolher o arquivo').click();
-  await (
-    await chooser
-  ).setFiles({ name: 'RelatorioCA.csv.gz', mimeType: 'application/gzip', buffer });
+  const file = { name: 'RelatorioCA.csv.gz', mimeType: 'application/gzip', buffer };
+  await admin.pickFiles(admin.button('Escolher o arquivo'), file);
   await admin.button('Importar').click();
 }
 
@@ -97,7 +94,7 @@ test('a saved result shows offline for 7 days, and expires on its date', async (
   }
   await importCas(server, ROWS);
   await lookUpAt('2027-01-07T12:00:00Z');
-  await expect.poll(() => phone.storedFiles('server-cache/ca-')).toHaveLength(1);
+  await phone.expectStored('server-cache/ca-');
   await phone.goOffline();
 
   await lookUpAt('2027-01-11T02:00:00Z');

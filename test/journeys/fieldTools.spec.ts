@@ -3,7 +3,7 @@ import { expect, test } from '../support/journey';
 
 /** Opens the calculator with no signal, on the holidays that the first launch fetched. */
 async function openCalculatorOffline(phone) {
-  await expect.poll(() => phone.storedFiles('server-cache/holidays')).toHaveLength(1);
+  await phone.expectStored('server-cache/holidays');
   await phone.goOffline();
   await phone.reload();
   await phone.openRow('Mais', 'Calculadora do eSocial');
@@ -50,7 +50,7 @@ test('the daily talk is read offline all week, shared and recorded', async ({
 }) => {
   const [today, , , sunday] = (await server.get('/daily-talks')).body;
   await expect(phone.text(today.title)).toBeVisible();
-  await expect.poll(() => phone.storedFiles('server-cache/daily-talks')).toHaveLength(1);
+  await phone.expectStored('server-cache/daily-talks');
   await phone.goOffline();
   await travelTo('2027-01-10T12:00:00Z');
   await phone.reload();
@@ -147,7 +147,7 @@ test('the observatory shows its figures, and the official sites open outside', a
 });
 
 test('settings show the storage in use and what leaves the phone', async ({ phone }) => {
-  await expect.poll(() => phone.storedFiles('server-cache/checklists')).toHaveLength(1);
+  await phone.expectStored('server-cache/checklists');
   await phone.openRow('Mais', 'Configurações');
   const storage = phone.getByRole('group', { name: 'Espaço usado' });
   await expect(storage).toContainText('Auditorias, fotos e PDFs0 kB');

@@ -1,6 +1,5 @@
 import { expect, test } from '../support/journey';
-
-const CACHED_TOAST = 'Sem conexão com o servidor. Mostrando dados salvos.';
+import { SAVED_COPY_TOAST } from '../support/talkPhone';
 
 /** Where each server list is, and a text of the fake server's that it shows. */
 const LISTS = [
@@ -60,10 +59,10 @@ test('every list shows its cache after a relaunch with the server down', async (
 }) => {
   const phone = await openPhone({ query: '?server=fixtures' });
   await expectEveryList(phone, 'ready', ({ sample }) => [phone.text(sample)]);
-  await expect.poll(() => phone.storedFiles('server-cache/indicators')).toHaveLength(1);
+  await phone.expectStored('server-cache/indicators');
 
   await phone.goto(`${site.url}/?server=failure`);
-  await expectEveryList(phone, 'cached', ({ sample, whenCached = CACHED_TOAST }) => [
+  await expectEveryList(phone, 'cached', ({ sample, whenCached = SAVED_COPY_TOAST }) => [
     phone.text(whenCached),
     phone.text(sample),
   ]);

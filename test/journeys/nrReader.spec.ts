@@ -132,7 +132,7 @@ test('the reader has contents, scrolls wide tables, opens links outside and keep
 
   await correctNrText(server, 'NR-6', NR_6.replace('Amostra sobre', 'Amostra corrigida sobre'));
   await travelTo('2027-01-09T12:00:00Z');
-  await phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await phone.returnToForeground();
   await expect(text.getByText('Amostra corrigida')).toBeAttached();
   await expect(place).toBeInViewport();
 });

@@ -95,7 +95,7 @@ test('a future text is announced, then arrives by the daily sync with a notifica
 
   await phone.route('**/api/nrs/NR-10', (route) => route.abort());
   await travelTo('2027-01-09T12:00:00Z');
-  await phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await phone.returnToForeground();
   await expect(phone.getByText('Este texto está desatualizado.')).toBeVisible();
   await expect(text.getByText('Redação antiga.')).toBeVisible();
   await phone.review('nr-reader-outdated');

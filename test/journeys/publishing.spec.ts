@@ -167,7 +167,7 @@ test('each kind of content goes from the admin to the app, and stays there offli
         await phone.reload();
         await open(phone);
         await expect(phone.getByText(text).filter({ visible: true })).toBeVisible();
-        await expect.poll(() => phone.storedFiles(cache)).toHaveLength(1);
+        await phone.expectStored(cache);
       });
     }
     await phone.goOffline();

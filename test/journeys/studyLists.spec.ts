@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { books } from '../../backend/data/tables/study';
 import { publishRecord, SAMPLE_RECORDS } from '../../backend/test/support/records';
@@ -110,12 +109,9 @@ test('a book counts as downloaded only when whole, and then opens offline', asyn
   await phone.goOffline();
   await phone.reload();
   await phone.openRow('Estudo', 'Livros');
-  const [opened] = await Promise.all([
-    phone.waitForEvent('download'),
-    phone.button('Abrir A amostra').click(),
-  ]);
-  expect(opened.suggestedFilename()).toBe('A-amostra.pdf');
-  expect(await readFile(await opened.path(), 'latin1')).toBe(PDF);
+  const opened = await phone.fileDownloadedBy(phone.button('Abrir A amostra'));
+  expect(opened.name).toBe('A-amostra.pdf');
+  expect(opened.buffer.toString('latin1')).toBe(PDF);
 
   await phone.button('Excluir do aparelho').click();
   await phone.button('Excluir').click();

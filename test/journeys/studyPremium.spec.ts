@@ -57,7 +57,7 @@ test('check 11: a paid lesson opens Premium, and opens itself after the purchase
 
   await test.step('expiry locks the open lesson, and restore does not undo that', async () => {
     await travelTo('2027-02-07T12:00:00Z');
-    await phone.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await phone.returnToForeground();
     await expect(phone.text(LESSON_TEXT)).toBeHidden();
     await phone.review('lesson-locked');
     await phone.button('Ver o Premium').click();

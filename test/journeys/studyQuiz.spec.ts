@@ -61,7 +61,7 @@ test('check 12: three right of five shows 3/5, and the review lists two', async 
   await expect(phone.text(/^Só 2 questões/)).toBeVisible();
   await phone.review('quiz-setup');
 
-  await expect.poll(() => phone.storedFiles('state/attempts')).toHaveLength(1);
+  await phone.expectStored('state/attempts');
   await phone.reload();
   await phone.openRow('Estudo', 'Quiz');
   await phone.button(/^3\/5 · 60% de acerto 07\/01\/2027/).click();
@@ -74,7 +74,7 @@ test('check 12: three right of five shows 3/5, and the review lists two', async 
 test('a quiz runs offline, and leaving it asks first', async ({ phone }) => {
   await phone.openTab('Estudo');
   await phone.review('study-hub');
-  await expect.poll(() => phone.storedFiles('server-cache/quiz')).toHaveLength(1);
+  await phone.expectStored('server-cache/quiz');
   await phone.goOffline();
   await phone.reload();
   await phone.openRow('Estudo', 'Quiz');

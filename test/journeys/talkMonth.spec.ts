@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { addVotes } from '../../backend/test/support/polls';
 import { expect, test } from '../support/journey';
 import { addRecording, bookTalk, planPoll, signInAgain } from '../support/talkAdmin';
@@ -111,12 +110,9 @@ test('a month of polls chooses a talk, which is booked, goes live and is recorde
     await expect(santos.text(/horário local/)).toHaveCount(0);
     await manaus.review('talk-scheduled');
 
-    const download = manaus.waitForEvent('download');
-    await manaus.button('Adicionar à agenda').click();
-    expect((await download).suggestedFilename()).toBe('palestra-2027-02.ics');
-    expect(await readFile(await (await download).path(), 'utf8')).toContain(
-      'DTSTART:20270218T220000Z\r\nDTEND:20270218T233000Z',
-    );
+    const event = await manaus.fileDownloadedBy(manaus.button('Adicionar à agenda'));
+    expect(event.name).toBe('palestra-2027-02.ics');
+    expect(String(event.buffer)).toContain('DTSTART:20270218T220000Z\r\nDTEND:20270218T233000Z');
     await manaus.button('Compartilhar').click();
     await expect
       .poll(() => manaus.evaluate(() => navigator.clipboard.readText()))

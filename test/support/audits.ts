@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { readPdf } from './pdf';
+import { onStoredFiles } from './storedFiles';
 
 export const QUICK_CHECKLIST = 'Trabalho em altura: verificação rápida';
 
@@ -54,10 +54,8 @@ export async function finish(phone) {
 export const thumbnails = (scope) => scope.getByRole('button', { name: 'Abrir a foto' });
 
 export async function pickPhotos(card, buffers, mimeType = 'image/jpeg') {
-  const choosing = card.page().waitForEvent('filechooser');
-  await card.getByRole('button', { name: 'Galeria' }).click();
   const files = buffers.map((buffer, index) => ({ name: `IMG_${index}`, mimeType, buffer }));
-  await (await choosing).setFiles(files);
+  await card.page().pickFiles(card.getByRole('button', { name: 'Galeria' }), files);
 }
 
 /** Types into an item's fields, by label. */
@@ -67,22 +65,9 @@ export async function fillRemark(card, texts) {
 }
 
 export async function exportPdf(phone, button = 'Exportar PDF') {
-  const downloading = phone.waitForEvent('download');
-  await phone.button(button).click();
-  const download = await downloading;
-  const pdf = await readPdf(await readFile(await download.path()));
-  return { ...pdf, name: download.suggestedFilename() };
+  const { name, buffer } = await phone.fileDownloadedBy(phone.button(button));
+  return { ...(await readPdf(buffer)), name };
 }
-
-/** Calls a method of the IndexedDB store in which the preview keeps the phone's files. */
-export const onStoredFiles = (phone, ...call) =>
-  phone.evaluate(async ([method, ...values]) => {
-    const resultOf = (request) =>
-      new Promise((done) => (request.onsuccess = () => done(request.result)));
-    const database = await resultOf(indexedDB.open('keyval-store'));
-    const files = database.transaction('keyval', 'readwrite').objectStore('keyval');
-    return resultOf(files[method](...values));
-  }, call);
 
 /** Relaunches on the list of audits, once one of them is saved with the text. */
 export async function relaunchOnceSaved(phone, text) {

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { onStoredFiles } from './storedFiles';
 
 export const nrRow = (phone, id) => phone.getByRole('button', { name: new RegExp(`^${id} `) });
 
@@ -18,13 +19,6 @@ export async function openNr(phone, id) {
 
 /** Waits until the first sync is on disk, so that a relaunch is not a new baseline. */
 export const baselineSaved = (phone) =>
-  expect.poll(() => phone.evaluate(readSavedNrs)).toMatch(/"syncedAt":"/);
-
-/** Runs in the page. */
-async function readSavedNrs() {
-  const result = (request) =>
-    new Promise((done) => (request.onsuccess = () => done(request.result)));
-  if ((await indexedDB.databases()).length === 0) return '';
-  const files = (await result(indexedDB.open('keyval-store'))).transaction('keyval');
-  return (await result(files.objectStore('keyval').get('state/nrs.json'))) ?? '';
-}
+  expect
+    .poll(() => onStoredFiles(phone, 'get', 'state/nrs.json').then(String))
+    .toMatch(/"syncedAt":"/);

@@ -1,13 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import { expect } from '@playwright/test';
 import { review } from './review';
-
-/** Runs in the page, where the stand-in for the phone's files keeps them in IndexedDB. */
-async function listStoredFiles() {
-  const result = (request) =>
-    new Promise((done) => (request.onsuccess = () => done(request.result)));
-  if ((await indexedDB.databases()).length === 0) return [];
-  const database = await result(indexedDB.open('keyval-store'));
-  return result(database.transaction('keyval').objectStore('keyval').getAllKeys());
-}
+import { onStoredFiles } from './storedFiles';
 
 /** Short ways to find what a user sees. Screens under the open one stay in the page, hidden. */
 export const shortcutsOf = (page) => ({
@@ -15,6 +9,15 @@ export const shortcutsOf = (page) => ({
   field: (name) => page.getByRole('textbox', { name, exact: true }),
   text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
   review: (name) => review(page, name),
+  /** Presses a control, and answers the file dialog that it opens. */
+  async pickFiles(control, files) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), control.click()]);
+    await chooser.setFiles(files);
+  },
+  async fileDownloadedBy(control) {
+    const [download] = await Promise.all([page.waitForEvent('download'), control.click()]);
+    return { name: download.suggestedFilename(), buffer: await readFile(await download.path()) };
+  },
 });
 
 export const phoneActionsOf = (page) => ({
@@ -27,8 +30,12 @@ export const phoneActionsOf = (page) => ({
   back: () => page.button('Voltar').click(),
   goOffline: () => page.route('**/api/**', (route) => route.abort()),
   goOnline: () => page.unroute('**/api/**'),
+  returnToForeground: () =>
+    page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
   storedFiles: async (prefix) =>
-    (await page.evaluate(listStoredFiles)).filter((path) => path.startsWith(prefix)),
+    ((await onStoredFiles(page, 'getAllKeys')) ?? []).filter((path) => path.startsWith(prefix)),
+  /** Waits for the one file whose path starts so. */
+  expectStored: (prefix) => expect.poll(() => page.storedFiles(prefix)).toHaveLength(1),
   /** The address that pressing a control hands to the browser. Nothing is loaded from it. */
   async linkOpenedBy(control) {
     await page.evaluate(() => {

@@ -1,4 +1,4 @@
-import { readSavedCa, saveCa } from '../services/caLookup';
+import { readSavedCa, saveCa } from '../services/fieldwork/caLookup';
 import { deviceFiles } from '../services/device/deviceFiles';
 import { disk } from './support/disk';
 

@@ -2,7 +2,7 @@ import { Button } from '@prumo/ui/fields/Button';
 import { FormText } from '@prumo/ui/fields/formFields';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
-import { CaResult } from '../../components/cards/CaResult';
+import { CaResult } from '../../components/cards/fieldwork/CaResult';
 import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
 import { useCaLookup } from '../../hooks/fieldwork/useCaLookup';
 

@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
-import { askForCa, type CaProblem, readSavedCa, saveCa } from '../../services/caLookup';
+import { askForCa, type CaProblem, readSavedCa, saveCa } from '../../services/fieldwork/caLookup';
 import { track } from '../../store/statistics';
 import { useAppDispatch } from '../useAppStore';
 import { useServices } from '../useServices';

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { buildReport } from '@prumo/domain/rules/report';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { auditPaths } from '../../services/audits/auditFiles';
-import { readSavedCa } from '../../services/caLookup';
+import { readSavedCa } from '../../services/fieldwork/caLookup';
 import { deviceFiles } from '../../services/device/deviceFiles';
 import { CHECKLISTS } from '../../services/offlineSources';
 import { readCachedCopy } from '../../services/serverCache';

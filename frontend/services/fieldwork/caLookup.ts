@@ -1,9 +1,9 @@
 import { type CaRecord, caRecordSchema } from '@prumo/domain/models/ca';
 import { DAY_MS } from '@prumo/domain/rules/dates';
 import { z } from 'zod';
-import { type FileStore, FOLDERS } from './fileStore';
-import { refusalCode, type ServerClient } from './serverClient';
-import { readStored, writeStored } from './storedJson';
+import { type FileStore, FOLDERS } from '../fileStore';
+import { refusalCode, type ServerClient } from '../serverClient';
+import { readStored, writeStored } from '../storedJson';
 
 const CACHE_PATH = `${FOLDERS.serverCache}/ca-lookups.json`;
 const KEPT_FOR_MS = 7 * DAY_MS;

@@ -6,9 +6,9 @@ import { Notice } from '@prumo/ui/feedback/Notice';
 import { useAnnouncement } from '@prumo/ui/feedback/useAnnouncement';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import type { IconName } from '@prumo/ui/theme/Icon';
-import type { CaLookup } from '../../hooks/fieldwork/useCaLookup';
-import { useNow } from '../../hooks/useNow';
-import type { CaProblem } from '../../services/caLookup';
+import type { CaLookup } from '../../../hooks/fieldwork/useCaLookup';
+import { useNow } from '../../../hooks/useNow';
+import type { CaProblem } from '../../../services/fieldwork/caLookup';
 
 const PROBLEMS: Record<CaProblem, { icon: IconName; title: string; caption: string }> = {
   missing: {

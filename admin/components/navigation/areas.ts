@@ -1,5 +1,16 @@
 import type { IconName } from '@prumo/ui/theme/Icon';
 import type { Routes } from '../../hooks/useAdminNavigation';
+import { books } from '../../resources/books';
+import { courses } from '../../resources/courses';
+import { dailyTalks } from '../../resources/dailyTalks';
+import type { Resource } from '../../resources/describeResource';
+import { holidays } from '../../resources/holidays';
+import { indicators } from '../../resources/indicators';
+import { news } from '../../resources/news';
+import { questions } from '../../resources/questions';
+import { terms } from '../../resources/terms';
+import { tips } from '../../resources/tips';
+import { vacancies } from '../../resources/vacancies';
 
 /** A part of the admin, and the page that opens it. */
 export interface Area {
@@ -14,10 +25,10 @@ const area = (label: string, icon: IconName, name: keyof Routes): Area => ({
   page: { name },
 });
 
-const records = (label: string, icon: IconName, resource: string): Area => ({
-  label,
+const records = ({ title, icon, name }: Resource): Area => ({
+  label: title,
   icon,
-  page: { name: 'Records', params: { resource } },
+  page: { name: 'Records', params: { resource: name } },
 });
 
 export const AREAS = {
@@ -27,7 +38,7 @@ export const AREAS = {
   talks: area('Palestras', 'presentation', 'Talks'),
   nrs: area('NRs', 'book-open-page-variant-outline', 'Nrs'),
   checklists: area('Checklists', 'format-list-checks', 'Checklists'),
-  'daily-talks': records('DDS', 'bullhorn-outline', 'daily-talks'),
+  'daily-talks': records(dailyTalks),
   ca: area('Base de CAs', 'hard-hat', 'CaRecords'),
 };
 
@@ -35,23 +46,17 @@ export const MENU: { title?: string; areas: Area[] }[] = [
   { areas: [AREAS.home, AREAS.polls, AREAS.talks, AREAS.nrs, AREAS.checklists] },
   {
     title: 'Estudo',
-    areas: [
-      records('Questões', 'help-circle-outline', 'questions'),
-      records('Cursos', 'school-outline', 'courses'),
-      records('Dicionário', 'alphabetical-variant', 'terms'),
-      records('Dicas', 'lightbulb-outline', 'tips'),
-      records('Livros', 'bookshelf', 'books'),
-    ],
+    areas: [records(questions), records(courses), records(terms), records(tips), records(books)],
   },
   {
     title: 'Campo',
     areas: [
       AREAS['daily-talks'],
       AREAS.ca,
-      records('Notícias', 'newspaper-variant-outline', 'news'),
-      records('Vagas', 'briefcase-outline', 'vacancies'),
-      records('Indicadores', 'chart-box-outline', 'indicators'),
-      records('Feriados', 'calendar-outline', 'holidays'),
+      records(news),
+      records(vacancies),
+      records(indicators),
+      records(holidays),
     ],
   },
 ];

@@ -7,7 +7,7 @@ import { Button } from '@prumo/ui/fields/Button';
 import { Page } from '@prumo/ui/layouts/Page';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { CaImportOutcome } from '../../components/cards/CaImportOutcome';
+import { CaImportOutcome } from '../../components/cards/ca/CaImportOutcome';
 import { FilePicker } from '../../components/forms/FilePicker';
 import { ActionBar } from '../../components/layouts/ActionBar';
 import type { PageProps } from '../../hooks/useAdminNavigation';

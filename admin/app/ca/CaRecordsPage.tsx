@@ -9,7 +9,7 @@ import { Button } from '@prumo/ui/fields/Button';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { Stack } from '@prumo/ui/layouts/Stack';
 import { useState } from 'react';
-import { CaBaseCard } from '../../components/cards/CaBaseCard';
+import { CaBaseCard } from '../../components/cards/ca/CaBaseCard';
 import { PagedList } from '../../components/lists/PagedList';
 import type { PageProps } from '../../hooks/useAdminNavigation';
 import { usePagedSearch } from '../../hooks/usePagedSearch';

@@ -6,7 +6,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useAdminNavigation } from '../../hooks/useAdminNavigation';
 import { useAttempt } from '../../hooks/useAttempt';
-import { UnsavedGuard } from '../navigation/UnsavedGuard';
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import { ActionBar } from './ActionBar';
 
 interface FormPageProps<Typed extends FieldValues, Valid> {
@@ -64,7 +64,7 @@ export function FormPage<Typed extends FieldValues, Valid>(props: FormPageProps<
         {children}
       </Page>
       <ActionBar problem={problem} action={{ label: saveLabel, busy, onPress: submit }} />
-      <UnsavedGuard unsaved={isDirty && !outcome} />
+      <LeaveGuard unsaved={isDirty && !outcome} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { countOf } from '@prumo/domain/rules/text';
 import { HeroCard } from '@prumo/ui/cards/HeroCard';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { useServerData } from '../../hooks/useServerData';
+import { useServerData } from '../../../hooks/useServerData';
 
 export function CaBaseCard() {
   const base = useServerData('/ca-base', caBaseSchema).data;

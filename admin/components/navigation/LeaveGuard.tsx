@@ -3,12 +3,12 @@ import { type NavigationAction, usePreventRemove } from '@react-navigation/nativ
 import { useEffect, useState } from 'react';
 import { useAdminNavigation } from '../../hooks/useAdminNavigation';
 
-interface UnsavedGuardProps {
+interface LeaveGuardProps {
   unsaved: boolean;
 }
 
 /** Asks before unsaved work is left for another page, and has the browser ask before it closes. */
-export function UnsavedGuard({ unsaved }: UnsavedGuardProps) {
+export function LeaveGuard({ unsaved }: LeaveGuardProps) {
   const { dispatch } = useAdminNavigation();
   const [exit, setExit] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setExit(data.action));

@@ -1,8 +1,8 @@
 import { AboveTabBar } from '@prumo/ui/layouts/useBottomInset';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '../components/navigation/TabBar';
-import { useNrAnnouncements } from '../hooks/nrs/useNrAnnouncements';
 import { useInterruptedPhotos } from '../hooks/audits/useInterruptedPhotos';
+import { useNrAnnouncements } from '../hooks/nrs/useNrAnnouncements';
 import type { TabRoutes } from '../hooks/useAppNavigation';
 import { AuditsScreen } from './audits/AuditsScreen';
 import { HomeScreen } from './home/HomeScreen';

@@ -6,8 +6,8 @@ import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { useState } from 'react';
 import { NrCard } from '../../components/cards/nrs/NrCard';
-import type { PageProps } from '../../hooks/useAdminNavigation';
 import { useNrEntries } from '../../hooks/nrs/useNrEntries';
+import type { PageProps } from '../../hooks/useAdminNavigation';
 
 export function NrsPage({ navigation }: PageProps<'Nrs'>) {
   const nrs = useNrEntries();

@@ -3,8 +3,8 @@ import { PageTitle } from '@prumo/ui/layouts/PageTitle';
 import { StorageUseCard } from '../../components/cards/StorageUseCard';
 import { DownloadAllNrs } from '../../components/forms/nrs/DownloadAllNrs';
 import { NrAlertsSwitch } from '../../components/forms/nrs/NrAlertsSwitch';
-import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
 import { RestorePurchasesButton } from '../../components/forms/study/RestorePurchasesButton';
+import { type MenuRow, MenuRows } from '../../components/lists/MenuRows';
 
 const ABOUT: MenuRow = {
   screen: 'Privacy',

@@ -3,8 +3,8 @@ import { Button } from '@prumo/ui/fields/Button';
 import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { LeaveGuard } from '../../components/navigation/LeaveGuard';
 import { QuestionPage } from '../../components/layouts/study/QuestionPage';
+import { LeaveGuard } from '../../components/navigation/LeaveGuard';
 import { useQuizRun } from '../../hooks/study/useQuizRun';
 import type { ScreenProps } from '../../hooks/useAppNavigation';
 

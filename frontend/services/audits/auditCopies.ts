@@ -1,7 +1,7 @@
 import { type Audit, auditSchema } from '@prumo/domain/models/audit';
-import { auditPaths } from './auditFiles';
 import type { FileStore } from '../fileStore';
 import { readStored, writeStored } from '../storedJson';
+import { auditPaths } from './auditFiles';
 
 // The app cannot force a write to the disk, and the system may put it off for half a minute. A power
 // cut can leave any file that young empty, so each audit keeps two copies made further apart.

@@ -11,8 +11,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useNrEntries } from '../../../hooks/nrs/useNrEntries';
 import { useServerWrite } from '../../../hooks/useServerWrite';
 import { FormPage } from '../../layouts/FormPage';
-import { ChecklistItemFields } from './ChecklistItemFields';
 import { OrderedRows } from '../OrderedRows';
+import { ChecklistItemFields } from './ChecklistItemFields';
 
 interface ChecklistFormProps {
   /** Absent for a new one. */

@@ -2,8 +2,8 @@ import { LoadFallback } from '@prumo/ui/feedback/LoadFallback';
 import { SelectField } from '@prumo/ui/fields/SelectField';
 import { TextField } from '@prumo/ui/fields/TextField';
 import type { ChecklistDestination } from '../../../hooks/csv/useChecklistDestination';
-import { NEW_RECORD } from '../../../hooks/useAdminNavigation';
 import { useNrEntries } from '../../../hooks/nrs/useNrEntries';
+import { NEW_RECORD } from '../../../hooks/useAdminNavigation';
 import { EitherChoice } from './EitherChoice';
 
 interface DestinationFieldsProps {

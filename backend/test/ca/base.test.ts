@@ -4,7 +4,6 @@ import iconv from 'iconv-lite';
 import { expect } from 'vitest';
 import { addCaSamples } from '../../../dev/server/samples/caSamples';
 import { importCaExport } from '../../services/ca/importing';
-import { createCaMemory } from '../../services/ca/memory';
 import { test } from '../support/apiTest';
 import { caRow, caRows, FORMS, importCas, PACKINGS, withFile } from '../support/caExports';
 import { manage } from '../support/processes';
@@ -75,14 +74,11 @@ test('a CA is valid through its date in Brasília, and other statuses stay', asy
   ]);
 });
 
-test('answers stay right when they outgrow the memory kept for them', async ({ server }) => {
+test('lookups that arrive together each get their own answer', async ({ server }) => {
   await importCas(server, caRows(5));
-  const recall = createCaMemory(server.context, 1000);
-  const answers = [];
-  for (const number of [1, 1, 9, 2, 3, 1, 9, 9, 4, 5, 5, 2])
-    answers.push(await recall('a', number));
-  expect(answers.map((json) => (json ? JSON.parse(json).number : '-')).join('')).toBe(
-    '11-231--4552',
+  const answers = await Promise.all([1, 1, 9, 2, 3, 9, 5].map((number) => lookUp(server, number)));
+  expect(answers.map(({ number, code }) => number ?? code).join()).toBe(
+    '1,1,not_found,2,3,not_found,5',
   );
 });
 

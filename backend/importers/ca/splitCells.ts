@@ -4,6 +4,8 @@ import { COLUMN_COUNT } from './columns';
 // Doubled, or around the number, the status or a line break. Others may be just what was typed.
 const CSV_QUOTES = /^"|""|\n|^\d+\|[^|]*\|"/;
 
+const unquote = (text: string) => text.replace(/^"([^]*)"$/, '$1');
+
 function parseQuoted(text: string, delimiter: string, { strict }: { strict: boolean }) {
   try {
     // NULs are gone by now, so the whole text is one record.
@@ -21,9 +23,14 @@ export function splitCells(text: string, separator: string) {
   const plain = text.split(separator);
   const fitsOlderForm = separator === '|' && plain.length === COLUMN_COUNT;
   if (!text.includes('"') || (fitsOlderForm && !CSV_QUOTES.test(text))) return { cells: plain };
+  // Most rows have quotes only around whole cells, and the parser is an import's slowest step.
+  const bare = fitsOlderForm ? plain.map(unquote) : unquote(text).split(`"${separator}"`);
+  if (bare.length === COLUMN_COUNT && !bare.some((cell) => cell.includes('"'))) {
+    return { cells: bare };
+  }
   const quoted = parseQuoted(text, separator, { strict: fitsOlderForm });
   if (quoted && quoted.length >= COLUMN_COUNT) return { cells: quoted };
   if (separator === '|' && !text.startsWith('"')) return { cells: plain };
   if (quoted) return { cells: quoted };
-  return { cells: plain.map((cell) => cell.replace(/^"([^]*)"$/, '$1')), badlyQuoted: true };
+  return { cells: plain.map(unquote), badlyQuoted: true };
 }

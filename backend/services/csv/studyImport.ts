@@ -24,7 +24,7 @@ import { withLock } from '../withLock';
 import { firstSpelling } from './firstSpelling';
 
 // Far below PostgreSQL's 65,535 parameters, and short enough for other requests to go between.
-const ROWS_A_QUERY = 1000;
+const ROWS_A_QUERY = 200;
 
 type StudyTable = typeof questions | typeof tips | typeof terms;
 type StudyRecord = StudyTable['$inferInsert'];

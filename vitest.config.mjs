@@ -3,8 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,ui,backend}/test/**/*.test.ts'],
-    // Importers start child processes, which inherit this loader to run TypeScript source.
-    execArgv: ['--import', 'tsx'],
+    globalSetup: 'backend/test/support/buildFirst.ts',
+    execArgv: ['--import', './backend/test/support/builtImporters.js'],
     // Loading the server takes longer than most files' tests, so a worker does it once.
     isolate: false,
     // Keeps two cores busy while some wait for PostgreSQL, and stays within its 100 connections.

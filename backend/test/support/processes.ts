@@ -22,8 +22,12 @@ export function manage(databaseUrl, args, input = '') {
   return ended;
 }
 
-/** The release entry as a process of its own, on the system clock. Rejects if it ends first. */
-export async function startServerProcess(databaseUrl, environment = {}, entry = 'backend/main.ts') {
+/** The built server as a process of its own, on the system clock. Rejects if it ends first. */
+export async function startServerProcess(
+  databaseUrl,
+  environment = {},
+  entry = 'backend/dist/main.js',
+) {
   const settings = { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info' };
   const { child, ended, output } = runProgram(entry, [], {
     ...settings,

@@ -9,7 +9,7 @@ const FRESH_FOR_MS = 1000;
 const MAX_BYTES = 48 * 1024 * 1024;
 
 /** A JSON body that is serialised and compressed once, however often it is sent. */
-export interface PreparedReply<Body = Buffer> {
+interface PreparedReply<Body = Buffer> {
   etag: string;
   plain: Body;
   gzipped: Body;

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import { caRecordSchema } from '../models/ca';
-import { isoDate, isoInstant, optionalText } from '../models/fields';
-import { pageOf, pageQuerySchema } from './page';
+import { isoDate, isoInstant } from '../models/fields';
+import { pageOf } from './page';
 
 export const CA_EXPORT_MAX_BYTES = 1_000_000_000;
 export const CA_EXPORT_TOO_LARGE = 'O arquivo passa de 1 GB, contado sem compactação.';
-
-export const caQuerySchema = pageQuerySchema.extend({ search: optionalText(200).default('') });
 
 /** Null until the first import. */
 export const caBaseSchema = z
@@ -26,5 +24,4 @@ export const caImportReportSchema = z.object({
   refusals: z.array(z.object({ line: z.int(), cause: z.string() })),
 });
 
-export type CaQuery = z.infer<typeof caQuerySchema>;
 export type CaImportReport = z.infer<typeof caImportReportSchema>;

@@ -3,7 +3,7 @@ import { checklistSchema } from '../models/checklist';
 import { uuid } from '../models/fields';
 import { questionSchema, tipSchema } from '../models/study';
 
-export const MAX_CSV_BYTES = 10 * 1024 * 1024;
+export const CSV_MAX_BYTES = 10 * 1024 * 1024;
 export const CSV_TOO_LARGE = 'O arquivo passa de 10 MB. Divida a planilha e importe cada parte.';
 
 export const studyCsvResourceSchema = z.enum(['questions', 'tips', 'terms']);

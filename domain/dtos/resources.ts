@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { optionalText, uuid, webUrl, wholeNumber } from '../models/fields';
+import { uuid, webUrl, wholeNumber } from '../models/fields';
 import {
   dailyTalkSchema,
   holidaySchema,
@@ -16,7 +16,7 @@ import {
   termSchema,
   tipSchema,
 } from '../models/study';
-import { pageQuerySchema } from './page';
+import { searchQuerySchema } from './page';
 
 const ID = { id: true } as const;
 export const NO_RIGHT_OPTION = 'Marque uma das alternativas como correta.';
@@ -77,8 +77,7 @@ export const recordStateSchema = z.object({
 
 export const recordStatusSchema = z.enum(['all', 'draft', 'published']);
 
-export const recordQuerySchema = pageQuerySchema.extend({
-  search: optionalText(200).default(''),
+export const recordQuerySchema = searchQuerySchema.extend({
   status: recordStatusSchema.default('all'),
 });
 

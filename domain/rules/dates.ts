@@ -90,6 +90,9 @@ export const weekdayName = (day: string) => WEEKDAYS[weekdayOf(day)] ?? '';
 /** Takes a month or a day. */
 export const monthName = (month: string) => MONTH_NAMES[Number(month.slice(5, 7)) - 1] ?? '';
 
+/** "fevereiro de 2027". */
+export const monthLabel = (month: string) => `${monthName(month)} de ${month.slice(0, 4)}`;
+
 /** dd/MM/yyyy. */
 export const formatDay = (day: string) => day.split('-').reverse().join('/');
 

@@ -1,7 +1,7 @@
 import type { Talk, TalkStatus } from '../models/talk';
-import { brasiliaDayOf, monthOf } from './dates';
+import { brasiliaDayOf, monthLabel, monthOf } from './dates';
 import { talkStateAt } from './talkState';
-import { brasiliaTimeLabel, monthLabel, TALK_STATUS_LABELS } from './talkWording';
+import { brasiliaTimeLabel, TALK_STATUS_LABELS } from './talkWording';
 
 /** `lapsed` never got a date, and its month is over. */
 export type AgendaStatus = TalkStatus | 'lapsed';

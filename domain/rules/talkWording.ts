@@ -24,9 +24,6 @@ export const TALK_STATUS_LABELS: Record<TalkStatus, string> = {
   recorded: 'Gravada',
 };
 
-/** "fevereiro de 2027". */
-export const monthLabel = (month: string) => `${monthName(month)} de ${month.slice(0, 4)}`;
-
 /** "19h", "9h30". */
 const hourLabel = (time: string) => time.replace(/^0/, '').replace(':00', 'h').replace(':', 'h');
 

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
+import { monthLabel } from '../../domain/rules/dates';
 import { weekLabel } from '../../domain/rules/pollWording';
-import { monthLabel } from '../../domain/rules/talkWording';
 import { TEST_LOGIN } from '../../dev/server/testLogin';
 
 /** A sign-in lasts a week of the handed-in clock, so call this after a longer `travelTo`. */

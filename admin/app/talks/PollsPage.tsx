@@ -1,5 +1,5 @@
+import { monthLabel } from '@prumo/domain/rules/dates';
 import { raceMonthAt, raceMonthOf, weekAt, weeksToPlan } from '@prumo/domain/rules/pollCalendar';
-import { monthLabel } from '@prumo/domain/rules/talkWording';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PageTitle } from '@prumo/ui/layouts/PageTitle';

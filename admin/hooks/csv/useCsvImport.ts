@@ -1,11 +1,11 @@
 import {
+  CSV_MAX_BYTES,
   CSV_TOO_LARGE,
   type CsvOutcome,
   csvOutcomeSchema,
   type CsvPreview,
   csvPreviewSchema,
   type CsvResource,
-  MAX_CSV_BYTES,
 } from '@prumo/domain/dtos/csvImport';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { asFailure, type Failure } from '../../services/serverClient';
@@ -35,7 +35,7 @@ export function useCsvImport(resource: CsvResource, previewOptions: CsvOptions =
   const waiting = file !== undefined && reading?.query !== query;
 
   // Read once, so that what is saved is what was previewed even if the file changes on disk.
-  const bytes = useMemo(() => file?.slice(0, MAX_CSV_BYTES).arrayBuffer(), [file]);
+  const bytes = useMemo(() => file?.slice(0, CSV_MAX_BYTES).arrayBuffer(), [file]);
 
   async function upload(path: string) {
     const form = new FormData();
@@ -44,7 +44,7 @@ export function useCsvImport(resource: CsvResource, previewOptions: CsvOptions =
   }
 
   const read = useEffectEvent(async ({ size }: File) => {
-    if (size > MAX_CSV_BYTES) return { refusal: TOO_LARGE };
+    if (size > CSV_MAX_BYTES) return { refusal: TOO_LARGE };
     try {
       return { preview: csvPreviewSchema.parse(await upload(`/preview?${query}`)) };
     } catch (error) {

@@ -4,8 +4,8 @@ import {
   caBaseSchema,
   caImportReportSchema,
   caPageSchema,
-  caQuerySchema,
 } from '@prumo/domain/dtos/caBase';
+import { searchQuerySchema } from '@prumo/domain/dtos/page';
 import { readCaBase, searchCas } from '../../services/ca/records';
 import { importCaUpload } from '../../services/ca/uploads';
 import type { Controller } from '../controller';
@@ -17,7 +17,7 @@ export const adminCaController: Controller = async (app, { context, settings }) 
     {
       schema: {
         summary: 'A page of CAs, by number or by words',
-        querystring: caQuerySchema,
+        querystring: searchQuerySchema,
         response: { 200: caPageSchema },
       },
     },

@@ -1,9 +1,9 @@
 import {
   checklistCsvOptionsSchema,
+  CSV_MAX_BYTES,
   CSV_TOO_LARGE,
   csvOutcomeSchema,
   csvPreviewSchema,
-  MAX_CSV_BYTES,
   studyCsvOptionsSchema,
   studyCsvResourceSchema,
 } from '@prumo/domain/dtos/csvImport';
@@ -17,7 +17,7 @@ import { receiveFile } from './receiveFile';
 const consumes = ['multipart/form-data'];
 const params = z.object({ resource: studyCsvResourceSchema });
 
-const fileOf = (request: FastifyRequest) => receiveFile(request, MAX_CSV_BYTES, CSV_TOO_LARGE);
+const fileOf = (request: FastifyRequest) => receiveFile(request, CSV_MAX_BYTES, CSV_TOO_LARGE);
 
 export const adminCsvController: Controller = async (app, { context }) => {
   app.post(

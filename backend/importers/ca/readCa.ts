@@ -3,6 +3,7 @@ import { isoDate } from '@prumo/domain/models/fields';
 import { parseDay } from '@prumo/domain/rules/dates';
 import { countOf, foldText } from '@prumo/domain/rules/text';
 import type { StoredCa } from '../../data/tables/ca';
+import { quoted } from '../wording';
 import { COLUMN, COLUMN_COUNT } from './columns';
 
 const STATUSES = new Map<string, CaStatus>([
@@ -14,12 +15,8 @@ const STATUSES = new Map<string, CaStatus>([
 
 // What a spreadsheet adds to a whole number: 27.200, or 27200,0.
 const NUMBER_FORMATTING = /(?<=^\d{1,3})[.,\s](?=\d{3}$)|[.,]00?$/;
-const QUOTED_LENGTH = 40;
 
 type RowReading = { ca: StoredCa; precedence: string } | { cause: string };
-
-const quote = (text: string) =>
-  `“${text.length > QUOTED_LENGTH ? `${text.slice(0, QUOTED_LENGTH)}…` : text}”`;
 
 /** A spreadsheet may have added a time of day, or turned the date into YYYY-MM-DD. */
 function dayIn(text: string) {
@@ -41,17 +38,17 @@ export function readCa(cells: string[]): RowReading {
   const cell = (name: keyof typeof COLUMN) => cells[COLUMN[name]]?.trim() ?? '';
 
   const { data: number } = caNumber.safeParse(cell('number').replace(NUMBER_FORMATTING, ''));
-  if (!number) return { cause: `${quote(cell('number'))}, na 1ª coluna, não é um número de CA.` };
+  if (!number) return { cause: `${quoted(cell('number'))}, na 1ª coluna, não é um número de CA.` };
   const refuse = (problem: string) => ({ cause: `CA ${number}: ${problem}.` });
   if (cells.length < COLUMN_COUNT) {
     return refuse(`há ${countOf(cells.length, 'coluna', 'colunas')}, e não ${COLUMN_COUNT}`);
   }
   const validUntil = cell('validUntil') ? dayIn(cell('validUntil')) : null;
   if (validUntil === undefined) {
-    return refuse(`a validade ${quote(cell('validUntil'))} não é uma data em dd/mm/aaaa`);
+    return refuse(`a validade ${quoted(cell('validUntil'))} não é uma data em dd/mm/aaaa`);
   }
   const status = STATUSES.get(foldText(cell('status')));
-  if (!status) return refuse(`a situação ${quote(cell('status'))} é desconhecida`);
+  if (!status) return refuse(`a situação ${quoted(cell('status'))} é desconhecida`);
 
   const ca = {
     number: Number(number),

@@ -2,8 +2,8 @@ import { Refusal } from '@prumo/domain/dtos/errors';
 import type { CsvColumn } from '@prumo/domain/rules/csvColumns';
 import { placeLabel } from '@prumo/domain/rules/csvPlace';
 import { foldText } from '@prumo/domain/rules/text';
+import { theColumns } from '../wording';
 import { type SplitRow, splitRows } from './splitRows';
-import { theColumns } from './wording';
 
 const DELIMITERS = [';', ',', '\t', '|'];
 const SEARCHED_BYTES = 64 * 1024;

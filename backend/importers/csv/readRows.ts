@@ -1,10 +1,10 @@
 import type { CsvPlace, CsvRowText } from '@prumo/domain/dtos/csvImport';
 import type { z } from 'zod';
+import { quoted, theColumns } from '../wording';
 import { decodeCsv } from './decodeCsv';
 import { findHeader, type Header } from './findHeader';
 import type { Cells, Sheet } from './sheet';
 import { type SplitRow, splitRows } from './splitRows';
-import { quoted, theColumns } from './wording';
 
 // A lost character, UTF-8 once read as Windows-1252, or the accents of an MS-DOS or Macintosh CSV.
 const GARBLED = /[\ufffd\x80-\x9f]|Ã[¡¢£§©ª³µº]|\p{L}[‡‚‹Æ]\p{L}|\p{Ll}Ž/u;

@@ -1,6 +1,5 @@
-import type { CaQuery } from '@prumo/domain/dtos/caBase';
 import type { EditorTask } from '@prumo/domain/dtos/editorTask';
-import { PAGE_SIZE } from '@prumo/domain/dtos/page';
+import { PAGE_SIZE, type SearchQuery } from '@prumo/domain/dtos/page';
 import { caNumber, type CaRecord } from '@prumo/domain/models/ca';
 import { CA_DATA_FRESH_DAYS, caStatusOn, isCaDataOld } from '@prumo/domain/rules/ca';
 import { brasiliaDayOf, formatDay } from '@prumo/domain/rules/dates';
@@ -40,7 +39,7 @@ function matching(search: string) {
     : holdsWords([caRecords.equipment, caRecords.manufacturer, caRecords.reference], search);
 }
 
-export async function searchCas(context: Context, { search, page }: CaQuery) {
+export async function searchCas(context: Context, { search, page }: SearchQuery) {
   // One pass gives the page and the total, since a search by words reads every record.
   const found = await context.db
     .select({ number: caRecords.number, total: sql`count(*) over ()`.mapWith(Number) })

@@ -1,7 +1,8 @@
 import type { EditorTask } from '@prumo/domain/dtos/editorTask';
+import { monthLabel } from '@prumo/domain/rules/dates';
 import { addWeeks, monthsLeftToEditor, weekAt } from '@prumo/domain/rules/pollCalendar';
 import { weekLabel } from '@prumo/domain/rules/pollWording';
-import { monthLabel, whatTalkLacks } from '@prumo/domain/rules/talkWording';
+import { whatTalkLacks } from '@prumo/domain/rules/talkWording';
 import { gte } from 'drizzle-orm';
 import { polls } from '../../data/tables/talks';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { MAX_CSV_BYTES } from '@prumo/domain/dtos/csvImport';
+import { CSV_MAX_BYTES } from '@prumo/domain/dtos/csvImport';
 import { sql } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { terms } from '../../data/tables/study';
@@ -119,8 +119,8 @@ test('more values than one statement can carry are all saved', async ({ server }
 
 test('10 MB is the most that is read', async ({ server }) => {
   const send = (size) => uploadCsv(server, 'terms/preview', Buffer.alloc(size, ' '));
-  expect((await send(MAX_CSV_BYTES)).body.message).toBe('O arquivo está vazio.');
-  for (const size of [MAX_CSV_BYTES + 1, 2 * MAX_CSV_BYTES]) {
+  expect((await send(CSV_MAX_BYTES)).body.message).toBe('O arquivo está vazio.');
+  for (const size of [CSV_MAX_BYTES + 1, 2 * CSV_MAX_BYTES]) {
     const { status, body } = await send(size);
     expect([status, body.message]).toEqual([413, expect.stringContaining('10 MB')]);
   }

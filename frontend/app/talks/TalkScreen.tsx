@@ -1,6 +1,6 @@
-import { addMonths } from '@prumo/domain/rules/dates';
+import { addMonths, monthLabel } from '@prumo/domain/rules/dates';
 import { type AgendaTalk, isUpcoming, talkInvitation } from '@prumo/domain/rules/talkAgenda';
-import { monthLabel, whyThemeWon } from '@prumo/domain/rules/talkWording';
+import { whyThemeWon } from '@prumo/domain/rules/talkWording';
 import { RowCard } from '@prumo/ui/cards/RowCard';
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
 import { Notice } from '@prumo/ui/feedback/Notice';

@@ -1,8 +1,7 @@
 import type { Talk, TalkStatus } from '@prumo/domain/models/talk';
-import { monthName } from '@prumo/domain/rules/dates';
+import { monthLabel, monthName } from '@prumo/domain/rules/dates';
 import {
   brasiliaTimeLabel,
-  monthLabel,
   TALK_STATUS_LABELS,
   whatTalkLacks,
 } from '@prumo/domain/rules/talkWording';

@@ -1,8 +1,7 @@
 import { type EditorPoll, MAX_THEMES, MIN_THEMES, type Theme } from '@prumo/domain/dtos/pollPlan';
-import { formatShortDay } from '@prumo/domain/rules/dates';
+import { formatShortDay, monthLabel } from '@prumo/domain/rules/dates';
 import { talkMonthOf } from '@prumo/domain/rules/pollCalendar';
 import { deadlineLabel, weekLabel } from '@prumo/domain/rules/pollWording';
-import { monthLabel } from '@prumo/domain/rules/talkWording';
 import { Card } from '@prumo/ui/cards/Card';
 import { Notice } from '@prumo/ui/feedback/Notice';
 import { Button } from '@prumo/ui/fields/Button';

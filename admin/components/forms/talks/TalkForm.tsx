@@ -1,5 +1,6 @@
 import type { EditorTalk } from '@prumo/domain/dtos/talkBooking';
-import { monthLabel, whyThemeWon } from '@prumo/domain/rules/talkWording';
+import { monthLabel } from '@prumo/domain/rules/dates';
+import { whyThemeWon } from '@prumo/domain/rules/talkWording';
 import { DetailLine } from '@prumo/ui/cards/DetailLine';
 import { RowCard } from '@prumo/ui/cards/RowCard';
 import { FormNumber, FormText } from '@prumo/ui/fields/formFields';

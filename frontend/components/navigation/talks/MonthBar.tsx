@@ -1,4 +1,4 @@
-import { monthLabel } from '@prumo/domain/rules/talkWording';
+import { monthLabel } from '@prumo/domain/rules/dates';
 import { StepperBar } from '@prumo/ui/layouts/StepperBar';
 
 interface MonthBarProps {

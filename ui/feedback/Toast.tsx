@@ -6,11 +6,11 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../theme/AppText';
 import type { Tone } from '../theme/colors';
-import { RADIUS, SPACE } from '../theme/tokens';
+import { RADIUS, SPACE, WIDE_SCREEN } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
 const SHOWN_FOR_MS = 4000;
@@ -25,7 +25,9 @@ export const useToast = () => useContext(ToastContext);
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const colors = useColors();
-  const top = useSafeAreaInsets().top + BELOW_APP_BAR;
+  // A wide app bar has room to spare, which keeps the page's title and button in sight.
+  const wide = useWindowDimensions().width >= WIDE_SCREEN;
+  const top = useSafeAreaInsets().top + (wide ? SPACE.sm : BELOW_APP_BAR);
   const [toast, setToast] = useState<{ message: string; tone: Tone }>();
   const show = useCallback<ShowToast>(
     (message, tone = 'muted') => setToast(message ? { message, tone } : undefined),

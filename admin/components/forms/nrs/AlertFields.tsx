@@ -44,7 +44,7 @@ export function AlertFields({ control, draft: { alerts, effectiveOn } }: AlertFi
         </Row>
       )}
       {field.value === 'change' && (
-        <FormText control={control} name="summary" label="Resumo do alerta" lines={2} />
+        <FormText control={control} name="summary" label="Resumo do alerta" lines={5} />
       )}
     </>
   );

@@ -60,6 +60,7 @@ test('an editor corrects an exam’s file, and imports it once', async ({ admin,
   await admin.button('Importar 2 questões').click();
   await expect(admin.text('Importação concluída: 2 questões.')).toBeVisible();
   await expect(admin.button('Publicar 2 rascunhos')).toBeVisible();
+  await expect(admin.text('Rascunho')).toHaveCount(2);
   const { body } = await (await server.editor()).get('/questions?status=draft');
   expect(body.items).toMatchObject([
     { topic: 'EPI', correctIndex: 3, explanation: 'A luva – de raspa.' },

@@ -4,6 +4,8 @@ import { useBottomInset } from '../layouts/useBottomInset';
 import { SPACE } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 
+export const ROOM_FOR_ADD_BUTTON = 88;
+
 export interface AddButtonProps {
   label: string;
   onPress: () => void;

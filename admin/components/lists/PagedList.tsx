@@ -1,10 +1,13 @@
 import { EmptyState } from '@prumo/ui/feedback/EmptyState';
+import { LoadFallback } from '@prumo/ui/feedback/LoadFallback';
 import { Notice } from '@prumo/ui/feedback/Notice';
-import type { AddButtonProps } from '@prumo/ui/fields/AddButton';
+import { AddButton, type AddButtonProps, ROOM_FOR_ADD_BUTTON } from '@prumo/ui/fields/AddButton';
 import { SearchBar } from '@prumo/ui/fields/SearchBar';
-import { ListPage } from '@prumo/ui/layouts/ListPage';
 import { PagingBar } from '@prumo/ui/layouts/PagingBar';
-import type { ReactElement, ReactNode } from 'react';
+import { Stack } from '@prumo/ui/layouts/Stack';
+import { useScrollFrame } from '@prumo/ui/layouts/useScrollFrame';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import type { PagedSearch } from '../../hooks/usePagedSearch';
 
 interface PagedListProps<Item> {
@@ -21,9 +24,12 @@ interface PagedListProps<Item> {
   add?: AddButtonProps;
 }
 
-/** The frame of a list that the server searches and pages. */
+/**
+ * The frame of a list that the server searches and pages. It is not virtualised: a page is short, and
+ * FlashList, which measures rows as 0 high while a form covers them, can then draw none of the next.
+ */
 export function PagedList<Item>(props: PagedListProps<Item>) {
-  const { list, header, searchLabel, filters, empty, ...rows } = props;
+  const { list, header, searchLabel, filters, keyOf, renderItem, empty, add } = props;
   const { load, typed, setTyped, search, page, setPage } = list;
   const nothingFound = (
     <EmptyState
@@ -34,13 +40,9 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
   );
   return (
     <>
-      <ListPage
-        {...rows}
-        load={load}
-        items={load.data?.items}
-        empty={search ? nothingFound : empty}
-        header={
-          <>
+      <Stack grow>
+        <ScrollView {...useScrollFrame(load, add && ROOM_FOR_ADD_BUTTON)}>
+          <Stack gap="lg">
             {header}
             <SearchBar label={searchLabel} value={typed} onChange={setTyped} />
             {filters}
@@ -51,10 +53,18 @@ export function PagedList<Item>(props: PagedListProps<Item>) {
                 action={{ label: 'Tentar de novo', icon: 'refresh', onPress: load.refresh }}
               />
             )}
-          </>
-        }
-      />
-      {/* ListPage's own paging remounts the header, which would take the focus from the search. */}
+            <LoadFallback load={load}>
+              {load.data?.total === 0 && (search ? nothingFound : empty)}
+              <Stack>
+                {load.data?.items.map((item) => (
+                  <Fragment key={keyOf(item)}>{renderItem(item)}</Fragment>
+                ))}
+              </Stack>
+            </LoadFallback>
+          </Stack>
+        </ScrollView>
+        {add && <AddButton {...add} />}
+      </Stack>
       {load.data && <PagingBar {...load.data} page={page} onChange={setPage} />}
     </>
   );

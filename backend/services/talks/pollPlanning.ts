@@ -8,7 +8,7 @@ import {
 } from '@prumo/domain/dtos/pollPlan';
 import { talkMonthOf, weekAt } from '@prumo/domain/rules/pollCalendar';
 import { totalVotes } from '@prumo/domain/rules/pollWording';
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { and, eq, notInArray } from 'drizzle-orm';
 import type { Database } from '../../data/database';
 import { pollOptions, polls } from '../../data/tables/talks';
 import type { Context } from '../context';

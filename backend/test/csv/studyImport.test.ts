@@ -115,7 +115,7 @@ test('a topic in another case or accent joins the one that is there', async ({ s
 test('more values than one statement can carry are all saved', async ({ server }) => {
   const { body } = await uploadCsv(server, 'terms', termsFile(manyTerms(22_000)));
   expect([body.added, await termCount(server)]).toEqual([22_000, 22_000]);
-}, 60_000);
+});
 
 test('10 MB is the most that is read', async ({ server }) => {
   const send = (size) => uploadCsv(server, 'terms/preview', Buffer.alloc(size, ' '));

@@ -17,6 +17,7 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error.statusCode === 404) return new Refusal('not_found');
   if (error.statusCode === 413) return new Refusal('too_large');
   if (error.statusCode === 429) return new Refusal('rate_limited');
+  if (error.statusCode === 503) return new Refusal('database_unavailable');
   if ((error.statusCode ?? 500) < 500 || isUnstorableValue(error))
     return new Refusal('invalid_request');
   if (isUniqueViolation(error)) return new Refusal('duplicate');

@@ -72,3 +72,10 @@ test('connections that die as a transaction begins do not use up the pool', asyn
   expect((await server.get('/health')).status).toBe(200);
   expect(await plan()).toMatchObject({ status: 'open' });
 });
+
+test('a database that takes a query and never answers is unhealthy', async ({ onTestFinished }) => {
+  const server = await startTestServer({ environment: { LOG_LEVEL: 'silent' } });
+  onTestFinished(server.stop);
+  server.context.db.$client.query = () => new Promise(() => {});
+  expect((await server.get('/health')).status).toBe(503);
+});

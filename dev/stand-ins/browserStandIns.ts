@@ -4,6 +4,7 @@ import { browserFiles } from './browserFiles';
 import { BrowserHtmlView } from './BrowserHtmlView';
 import { browserPrinter } from './browserPrinter';
 import { browserSharing } from './browserSharing';
+import { keepCoveredScreensLaidOut } from './coveredScreens';
 import { createFakeServer } from './fakeServer/fakeServer';
 
 /**
@@ -11,6 +12,7 @@ import { createFakeServer } from './fakeServer/fakeServer';
  * `?billing=none` takes the store away.
  */
 export function browserStandIns(): Partial<Services> {
+  keepCoveredScreensLaidOut();
   const query = new URLSearchParams(location.search);
   const behaviour = query.get('server');
   return {

@@ -87,6 +87,11 @@ test('in 120 items, the gap at 87, any section and where the draft stopped are a
   await expect(gap).toBeInViewport({ ratio: 1 });
   await expect(gap).toContainText('Falta responder este item');
 
+  await gap.getByRole('button', { name: /^Ler / }).click();
+  await expect(phone.button('Índice')).toBeVisible();
+  await phone.back();
+  await expect(gap).toBeInViewport({ ratio: 1 });
+
   await phone.button('Ir para uma seção').click();
   await expect(phone.getByRole('button', { name: 'Seção 9' })).toContainText('9/10');
   await phone.review('audit-sections');

@@ -24,7 +24,7 @@ export function useServerData<Data>(source: ServerSource<Data>): ServerData<Data
     const outcome = await dispatch(revalidate(source));
     setFailedSource(outcome === 'ready' ? undefined : source);
     if (outcome === 'stale' && navigation.isFocused()) {
-      toast('Sem conexão com o servidor. Mostrando dados salvos.');
+      toast('Sem conexão. Mostrando dados salvos.');
     }
   }, [dispatch, navigation, source, toast]);
 

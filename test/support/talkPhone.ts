@@ -6,7 +6,7 @@ export const THEMES = [
   { theme: 'Espaços confinados', description: 'Permissão de entrada e medição de gases' },
 ];
 
-export const SAVED_COPY_TOAST = 'Sem conexão com o servidor. Mostrando dados salvos.';
+export const SAVED_COPY_TOAST = 'Sem conexão. Mostrando dados salvos.';
 
 export const card = (phone, words) => phone.getByRole('button', { name: words });
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { Row } from '../layouts/Stack';
 import { Icon } from '../theme/Icon';
@@ -14,8 +15,13 @@ interface SearchBarProps {
 
 export function SearchBar({ label, value, autoFocus, onChange }: SearchBarProps) {
   const colors = useColors();
+  const [focused, setFocused] = useState(false);
+  const look = {
+    backgroundColor: colors.pressed,
+    borderColor: focused ? colors.primary : colors.pressed,
+  };
   return (
-    <Row gap="xs" style={[styles.pill, { backgroundColor: colors.pressed }]}>
+    <Row gap="xs" style={[styles.pill, look]}>
       <Icon name="magnify" />
       <TextInput
         role="searchbox"
@@ -29,6 +35,8 @@ export function SearchBar({ label, value, autoFocus, onChange }: SearchBarProps)
         maxLength={100}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={[styles.input, { color: colors.text }]}
       />
       {value ? (
@@ -44,13 +52,15 @@ export function SearchBar({ label, value, autoFocus, onChange }: SearchBarProps)
 }
 
 const styles = StyleSheet.create({
-  pill: { borderRadius: RADIUS.pill, paddingLeft: SPACE.lg },
+  pill: { borderRadius: RADIUS.pill, borderWidth: 2, paddingLeft: SPACE.lg },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACE.sm,
-    borderRadius: RADIUS.pill,
+    // The whole pill shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: FONT.regular,
     fontSize: 16,
   },

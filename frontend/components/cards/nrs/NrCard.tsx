@@ -27,7 +27,7 @@ export function NrCard({
   const tone = revoked ? 'muted' : 'primary';
   const disc = (
     <View style={[styles.disc, { backgroundColor: colors[`${tone}Container`] }]}>
-      <AppText variant="label" color={tone}>
+      <AppText variant="label" color={tone} maxFontSizeMultiplier={1.2}>
         {id}
       </AppText>
     </View>

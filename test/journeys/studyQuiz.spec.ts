@@ -30,7 +30,8 @@ test('check 12: three right of five shows 3/5, and the review lists two', async 
 
   // Neither the running quiz nor its review may follow what the editor now does.
   const editor = await server.editor();
-  for (const { id } of questions.slice(2)) await editor.delete(`/questions/${id}`);
+  for (const { id, revision } of questions.slice(2))
+    await editor.delete(`/questions/${id}?revision=${revision}`);
   for (const question of questions.slice(0, 2))
     await editor.put(`/questions/${question.id}`, { ...question, stem: 'Outra?', correctIndex: 0 });
 

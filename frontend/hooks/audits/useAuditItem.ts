@@ -13,11 +13,13 @@ export function useAnswer({ auditId, index }: ItemAddress) {
   return [given, give] as const;
 }
 
+export const useIsFinding = ({ auditId, index }: ItemAddress) =>
+  useAppSelector(({ audits }) => audits[auditId]?.answers[index] === 'no');
+
 export function useRemark({ auditId, index }: ItemAddress) {
   const dispatch = useAppDispatch();
   return {
     remark: useAppSelector(({ audits }) => audits[auditId]?.remarks[index]),
-    isFinding: useAppSelector(({ audits }) => audits[auditId]?.answers[index] === 'no'),
     change: (change: Partial<Remark>) => void dispatch(remarkChanged({ auditId, index, change })),
   };
 }

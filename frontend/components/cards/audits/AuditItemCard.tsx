@@ -7,7 +7,7 @@ import { AppText } from '@prumo/ui/theme/AppText';
 import { SPACE } from '@prumo/ui/theme/tokens';
 import { memo, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRemark } from '../../../hooks/audits/useAuditItem';
+import { useIsFinding, useRemark } from '../../../hooks/audits/useAuditItem';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import type { ItemAddress } from '../../../store/audits/auditsSlice';
@@ -21,12 +21,16 @@ interface AuditItemCardProps extends ItemAddress {
   showGaps: boolean;
 }
 
-function Evidence({ auditId, index, nrId, item: { reference }, showGaps }: AuditItemCardProps) {
+interface EvidenceProps extends AuditItemCardProps {
+  isFinding: boolean;
+}
+
+const Evidence = memo(function Evidence(props: EvidenceProps) {
+  const { auditId, index, nrId, showGaps, isFinding } = props;
+  const { reference } = props.item;
   const navigation = useAppNavigation();
-  const { remark, isFinding, change } = useRemark({ auditId, index });
-  // The answer is painted first; the fields that it opens follow.
-  const opensByItself = useDeferredValue(isFinding);
-  const open = opensByItself || remark !== undefined;
+  const { remark, change } = useRemark({ auditId, index });
+  const open = isFinding || remark !== undefined;
   return (
     <>
       {open && (
@@ -57,6 +61,11 @@ function Evidence({ auditId, index, nrId, item: { reference }, showGaps }: Audit
       </Row>
     </>
   );
+});
+
+/** The answer is painted first; the fields that it opens follow. */
+function DeferredEvidence(props: AuditItemCardProps) {
+  return <Evidence {...props} isFinding={useDeferredValue(useIsFinding(props))} />;
 }
 
 export const AuditItemCard = memo(function AuditItemCard(props: AuditItemCardProps) {
@@ -76,7 +85,7 @@ export const AuditItemCard = memo(function AuditItemCard(props: AuditItemCardPro
       <AppText variant="reading">{`${index + 1}. ${item.text}`}</AppText>
       <AnswerButtons auditId={auditId} index={index} />
       {/* The list reuses cards for other items; the key keeps a field's focus from going along. */}
-      <Evidence key={item.id} {...props} />
+      <DeferredEvidence key={item.id} {...props} />
     </Card>
   );
 });

@@ -6,23 +6,33 @@ import { IconButton } from '@prumo/ui/fields/IconButton';
 import { BottomBar } from '@prumo/ui/layouts/BottomBar';
 import { Row, Stack } from '@prumo/ui/layouts/Stack';
 import { AppText } from '@prumo/ui/theme/AppText';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { AuditSectionsDialog } from '../../modals/audits/AuditSectionsDialog';
 
 interface ProgressProps {
-  auditId: string;
+  answered: number;
   total: number;
 }
 
-function Progress({ auditId, total }: ProgressProps) {
-  const answered = useAppSelector(({ audits }) => tally(audits[auditId]?.answers ?? []).answered);
+const Progress = memo(function Progress({ answered, total }: ProgressProps) {
   return (
     <>
       <AppText variant="label">{`${answered}/${total} respondidos`}</AppText>
       <Meter label="Progresso da auditoria" percent={(100 * answered) / total} />
     </>
   );
+});
+
+interface DeferredProgressProps {
+  auditId: string;
+  total: number;
+}
+
+/** Follows the painted answer, which then needs no layout pass. */
+function DeferredProgress({ auditId, total }: DeferredProgressProps) {
+  const answered = useAppSelector(({ audits }) => tally(audits[auditId]?.answers ?? []).answered);
+  return <Progress answered={useDeferredValue(answered)} total={total} />;
 }
 
 interface AuditProgressBarProps {
@@ -50,7 +60,7 @@ export function AuditProgressBar({ auditId, items, onJump, onFinish }: AuditProg
           onPress={() => setChoosing(true)}
         />
         <Stack gap="xs" grow>
-          <Progress auditId={auditId} total={items.length} />
+          <DeferredProgress auditId={auditId} total={items.length} />
         </Stack>
         <Button label="Concluir" onPress={onFinish} />
       </Row>

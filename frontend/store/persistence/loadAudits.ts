@@ -1,4 +1,5 @@
 import { auditSchema } from '@prumo/domain/models/audit';
+import { z } from 'zod';
 import { readLatestCopy } from '../../services/audits/auditCopies';
 import { auditPaths } from '../../services/audits/auditFiles';
 import type { FileStore } from '../../services/fileStore';
@@ -6,7 +7,7 @@ import { readStored } from '../../services/storedJson';
 import type { AuditsById } from '../audits/auditsSlice';
 
 /** A null record marks an audit whose deletion was cut short. */
-const recordSchema = auditSchema.nullable();
+const recordSchema = z.compile(auditSchema.nullable());
 
 /** Opens each audit on its own, so that a damaged one costs no other. It writes nothing. */
 export async function loadAudits(files: FileStore, ids: string[]) {

@@ -1,16 +1,22 @@
 import { useEffect } from 'react';
 import { BOOKS, COURSES, QUESTIONS, TERMS, TIPS } from '../../services/study/studySources';
+import { queries } from '../../store/queries';
 import { revalidate } from '../../store/serverQueries';
-import type { AppThunk } from '../../store/store';
 import { useAppDispatch } from '../useAppStore';
 
-// One at a time, so that the list the user opens meanwhile does not queue behind the others.
-const loadEveryList: AppThunk = async (dispatch) => {
-  for (const source of [QUESTIONS, TERMS, TIPS, COURSES, BOOKS]) await dispatch(revalidate(source));
-};
+const TURN_MS = 500;
 
-/** Loads the lists while the user reads the hub, so that each opens at once, and offline later. */
+/** Loads every list for use offline: one at a time, and never while a screen waits for its own data. */
 export function useStudyPreload() {
   const dispatch = useAppDispatch();
-  useEffect(() => void dispatch(loadEveryList), [dispatch]);
+  useEffect(() => {
+    const waiting = [QUESTIONS, TERMS, TIPS, COURSES, BOOKS];
+    const turns = setInterval(() => {
+      if (dispatch(queries.util.getRunningQueriesThunk()).length > 0) return;
+      const source = waiting.shift();
+      if (source) void dispatch(revalidate(source));
+      else clearInterval(turns);
+    }, TURN_MS);
+    return () => clearInterval(turns);
+  }, [dispatch]);
 }

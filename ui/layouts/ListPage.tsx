@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LoadFallback, type LoadState } from '../feedback/LoadFallback';
-import { AddButton, type AddButtonProps } from '../fields/AddButton';
+import { AddButton, type AddButtonProps, ROOM_FOR_ADD_BUTTON } from '../fields/AddButton';
 import { SPACE } from '../theme/tokens';
 import { GroupHeader } from './GroupHeader';
 import { ListCell } from './ListCell';
@@ -10,7 +10,6 @@ import { PagingBar, type PagingBarProps } from './PagingBar';
 import { Stack } from './Stack';
 import { useScrollFrame } from './useScrollFrame';
 
-const ROOM_FOR_ADD_BUTTON = 88;
 // FlashList otherwise holds the first visible row still, hiding what a save or a search puts above it.
 const NO_ANCHOR = { disabled: true };
 

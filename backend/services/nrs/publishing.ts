@@ -105,6 +105,11 @@ export function publishDocument(
       const message = `Este texto da ${nrId} já foi substituído por outro. Para voltar a ele, envie o arquivo pelo painel.`;
       throw new Refusal('not_allowed', message);
     }
+    // Nobody chose a downloaded file, and its address may still hold a text that has been replaced.
+    if (choices.pdfUrl && warnings.includes('behind_catalogue')) {
+      const message = `Este endereço traz um texto antigo da ${nrId}. Baixe o atual na página do Ministério e importe o arquivo.`;
+      throw new Refusal('not_allowed', message);
+    }
     if (draft) await publishDraft(locked, draft, document.title, { ...draft.edit, ...choices });
     return review;
   });

@@ -65,7 +65,10 @@ onEmptyDatabase(
   },
 );
 
-test('import-nrs --download takes each recorded address', async ({ server, editor }) => {
+test('import-nrs --download takes each recorded address, but no outdated text', async ({
+  server,
+  editor,
+}) => {
   const files = { '/6.pdf': await makeNrPdf({ number: 6 }), '/35.pdf': await makeNrPdf() };
   const site = createServer(({ url }, reply) =>
     reply.writeHead(files[url] ? 200 : 404).end(files[url]),
@@ -87,11 +90,12 @@ test('import-nrs --download takes each recorded address', async ({ server, edito
   const { code, lines } = await importNrs(server, '--download');
   expect(code).toBe(1);
   expect(lines.toSorted()).toEqual([
-    '1 of 3 could not be imported.',
+    '2 of 3 could not be imported.',
     '[1/3] 6.pdf: NR-6 published (first official text, no alert).',
     `[2/3] 7.pdf: FAILED. ${address}/7.pdf answered 404.`,
-    expect.stringMatching(/^\[3\/3\] 35.pdf: NR-35 published.* look for a newer file/),
+    expect.stringMatching(/^\[3\/3\] 35.pdf: FAILED. Este endereço traz um texto antigo/),
   ]);
   const published = { official: true, pdfUrl: `${address}/6.pdf` };
   expect((await server.get('/nrs/NR-6')).body).toMatchObject(published);
+  expect((await server.get('/nrs/NR-35')).body.official).toBe(false);
 });

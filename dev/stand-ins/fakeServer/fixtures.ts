@@ -1,3 +1,4 @@
+import { UNBOOKED } from '@prumo/domain/dtos/talkBooking';
 import type { CaRecord } from '@prumo/domain/models/ca';
 import type { Checklist } from '@prumo/domain/models/checklist';
 import type { DailyTalk, Holiday, Indicator, News, Vacancy } from '@prumo/domain/models/fieldwork';
@@ -37,12 +38,7 @@ const talk: Talk = {
   theme: 'Palestra de exemplo',
   decidedBy: 'editor',
   contenders: [],
-  speaker: '',
-  credentials: '',
-  startsAt: null,
-  durationMinutes: 60,
-  streamUrl: null,
-  recordingUrl: null,
+  ...UNBOOKED,
   status: 'unscheduled',
   link: null,
 };

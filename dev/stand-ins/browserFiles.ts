@@ -1,5 +1,5 @@
 import type { FileStore } from '@prumo/frontend/services/fileStore';
-import { del, delMany, get, getMany, keys, set } from 'idb-keyval';
+import { del, delMany, getMany, keys, set } from 'idb-keyval';
 
 type Stored = string | Blob;
 
@@ -10,8 +10,24 @@ const pathsUnder = async (folder: string) =>
 
 export const writeBlob = (path: string, blob: Blob) => set(path, blob);
 
+let waiting: { paths: string[]; files: Promise<(Stored | undefined)[]> } | undefined;
+
+/** The reads of one turn share a transaction, which costs IndexedDB far more than a read does. */
+async function read(path: string) {
+  if (!waiting) {
+    const paths: string[] = [];
+    const files = Promise.resolve().then(() => {
+      waiting = undefined;
+      return getMany<Stored>(paths);
+    });
+    waiting = { paths, files };
+  }
+  const position = waiting.paths.push(path) - 1;
+  return (await waiting.files)[position];
+}
+
 async function readBlob(path: string) {
-  const stored = await get<Stored>(path);
+  const stored = await read(path);
   return stored === undefined ? null : asBlob(stored);
 }
 
@@ -27,7 +43,7 @@ function base64Of(blob: Blob) {
 /** The phone's files, kept in IndexedDB under their paths. */
 export const browserFiles: FileStore = {
   async readText(path) {
-    const stored = await get<Stored>(path);
+    const stored = await read(path);
     return stored instanceof Blob ? stored.text() : (stored ?? null);
   },
   readBase64: (path) => readBlob(path).then((blob) => blob && base64Of(blob)),

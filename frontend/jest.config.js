@@ -15,6 +15,8 @@ const UNTRANSPILED_PACKAGES = [
 module.exports = {
   // On a cold cache, the first test to draw the app also waits for React Native to be transpiled.
   testTimeout: 180_000,
+  // Jest would leave one core idle, which on two cores doubles the time.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

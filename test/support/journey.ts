@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
-import { startTestServer } from '../../backend/test/support/testServer';
+import { startTestServer, templateFixture } from '../../backend/test/support/testServer';
 import { adminActionsOf, phoneActionsOf, shortcutsOf } from './pageActions';
 import { PHONE, startPreviewSite } from './previewSite';
 
@@ -31,8 +31,10 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
-  server: async ({ site }, use) => {
-    const server = await startTestServer({ content: true, adminFolder: resolve('admin/dist') });
+  template: templateFixture({ content: true }),
+
+  server: async ({ site, template }, use) => {
+    const server = await startTestServer({ template, adminFolder: resolve('admin/dist') });
     await site.use(server);
     await use({ ...server, url: await server.app.listen({ host: '127.0.0.1', port: 0 }) });
     server.app.server.closeAllConnections();

@@ -35,6 +35,20 @@ function clientOf(app, prefix = '', usualHeaders = {}) {
   };
 }
 
+/** A worker's fixture: the name of a migrated database, which is quicker to copy than to make again. */
+export const templateFixture = ({ content = false } = {}) => [
+  // eslint-disable-next-line no-empty-pattern -- Test runners read a fixture's needs from this pattern.
+  async ({}, use) => {
+    const { name, url, drop } = await createTestDatabase();
+    const db = await openDatabase(url);
+    if (content) await loadContent({ db, clock: () => new Date(TEST_TIME) });
+    await db.$client.end();
+    await use(name);
+    await drop();
+  },
+  { scope: 'worker' },
+];
+
 /** The real server on a new database, with a clock that stands still until `setTime`. */
 export async function startTestServer({
   content = false,

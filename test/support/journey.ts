@@ -19,6 +19,13 @@ const NOT_OURS =
 const isComplaint = (message) =>
   ['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text());
 
+/** The app saves on a short timer. A longer one in the same page fires after it, however busy the machine. */
+function relaunchAfterSaving(page) {
+  const reload = page.reload.bind(page);
+  return () =>
+    page.evaluate(() => new Promise((done) => setTimeout(done, 150))).then(() => reload());
+}
+
 /** Each journey gets the real server on a new database with the starter content. */
 export const test = base.extend({
   site: [
@@ -67,7 +74,7 @@ export const test = base.extend({
   openPhone: ({ openPage, site }, use) =>
     use(async ({ prepare, query = '', ...options } = {}) => {
       const page = await openPage({ ...PHONE, ...options });
-      Object.assign(page, phoneActionsOf(page));
+      Object.assign(page, phoneActionsOf(page), { reload: relaunchAfterSaving(page) });
       await prepare?.(page);
       await page.goto(`${site.url}/${query}`);
       return page;

@@ -8,18 +8,21 @@ const AXE_OPTIONS = {
   iframes: false,
 };
 
-/** Fails on a serious accessibility fault. With SCREENSHOTS=folder, it also saves the screen there. */
-export async function review(page, name) {
-  if (process.env.SCREENSHOTS)
-    await saveScreenshots(page, `${process.env.SCREENSHOTS}/${name}.png`);
-
+async function seriousFaults(page) {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
   const violations = await page.evaluate(
     async (options) => (await window.axe.run(options)).violations,
     AXE_OPTIONS,
   );
-  const serious = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
-  expect.soft(serious, `accessibility of ${name}`).toEqual([]);
+}
+
+/** Fails on a serious accessibility fault. With SCREENSHOTS=folder, it also saves the screen there. */
+export async function review(page, name) {
+  if (process.env.SCREENSHOTS)
+    await saveScreenshots(page, `${process.env.SCREENSHOTS}/${name}.png`);
+  // A field's label fades in, and lacks contrast until it has.
+  await expect.poll(() => seriousFaults(page), `accessibility of ${name}`).toEqual([]);
 }

@@ -5,9 +5,8 @@ import { expect, test } from '../support/journey';
 async function pick(admin, buffer, name = 'planilha.csv') {
   const remove = admin.button('Remover o arquivo');
   if (await remove.isVisible()) await remove.click();
-  const chooser = admin.waitForEvent('filechooser');
-  await admin.button('Escolher o arquivo CSV').click();
-  await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer });
+  const file = { name, mimeType: 'text/csv', buffer };
+  await admin.pickFiles(admin.button('Escolher o arquivo CSV'), file);
 }
 
 async function openImport(admin, area) {

@@ -10,9 +10,8 @@ const BODY = [
 ];
 
 async function upload(admin, buffer) {
-  const chooser = admin.waitForEvent('filechooser');
-  await admin.button('Escolher o PDF').click();
-  await (await chooser).setFiles({ name: 'norma.pdf', mimeType: 'application/pdf', buffer });
+  const file = { name: 'norma.pdf', mimeType: 'application/pdf', buffer };
+  await admin.pickFiles(admin.button('Escolher o PDF'), file);
   await admin.button('Ler o PDF').click();
   await admin.button('Lendo o PDF…').waitFor({ state: 'hidden', timeout: 60_000 });
 }
